@@ -1,0 +1,33 @@
+package googlemaps
+
+import (
+	"context"
+	"net/url"
+	"strings"
+)
+
+// pathSyntaxEscaper escapes what url.PathEscape leaves: dots form a relative path segment, and
+// a colon starts a custom method in Google's URLs.
+var pathSyntaxEscaper = strings.NewReplacer(".", "%2E", ":", "%3A")
+
+// GeocodeResult is one match for an address.
+type GeocodeResult struct {
+	FormattedAddress  string            `json:"formattedAddress"`
+	AddressComponents AddressComponents `json:"addressComponents"`
+	Types             []string          `json:"types"`
+	Location          LatLng            `json:"location"`
+}
+
+// GeocodeAddress returns the matches for address, best first. No match is not an error.
+func (c *Client) GeocodeAddress(ctx context.Context, address, language string) ([]GeocodeResult, error) {
+	var response struct {
+		Results []GeocodeResult `json:"results"`
+	}
+	err := c.callAPI(ctx, apiRequest{
+		operation: "geocode",
+		origin:    geocodingOrigin,
+		path:      "/v4/geocode/address/" + pathSyntaxEscaper.Replace(url.PathEscape(address)),
+		query:     buildQuery("languageCode", language),
+	}, &response)
+	return response.Results, err
+}
