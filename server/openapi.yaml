@@ -157,6 +157,7 @@ paths:
                 properties:
                   city:
                     nullable: true
+                    x-go-type: City
                     allOf: [{ $ref: '#/components/schemas/City' }]
         default: { $ref: '#/components/responses/Failure' }
 
@@ -191,6 +192,7 @@ paths:
                 properties:
                   route:
                     nullable: true
+                    x-go-type: Route
                     allOf: [{ $ref: '#/components/schemas/Route' }]
         default: { $ref: '#/components/responses/Failure' }
 

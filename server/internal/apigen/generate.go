@@ -1,0 +1,4 @@
+// Package apigen holds the types and the Gin interface generated from openapi.yaml.
+package apigen
+
+//go:generate go tool oapi-codegen -config oapi-codegen.yaml ../../openapi.yaml

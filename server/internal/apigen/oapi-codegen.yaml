@@ -1,0 +1,20 @@
+package: apigen
+output: api.gen.go
+generate:
+  gin-server: true
+  strict-server: true
+  models: true
+  embedded-spec: true
+compatibility:
+  always-prefix-enum-values: true
+  # allOf becomes struct embedding, so Place is mapped once for every schema that extends it.
+  schema-merging-behavior: v1
+output-options:
+  name-normalizer: ToCamelCaseWithInitialisms
+  skip-prune: true
+  exclude-tags:
+    - search
+    - places
+    - photos
+    - cities
+    - directions

@@ -1,0 +1,66 @@
+package app
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"net"
+	"net/http"
+	"time"
+
+	"sumac/internal/config"
+)
+
+const (
+	readHeaderTimeout = 10 * time.Second
+	transferTimeout   = time.Minute
+	idleTimeout       = 2 * time.Minute
+	// shutdownTimeout exceeds the app's 15 s request timeout, so no awaited request is cut off.
+	shutdownTimeout = 20 * time.Second
+	maxHeaderBytes  = 32 << 10
+)
+
+// Run builds the server and serves on settings.ListenAddress until ctx is cancelled.
+func Run(ctx context.Context, settings config.Config, options Options) error {
+	application, err := New(ctx, settings, options)
+	if err != nil {
+		return err
+	}
+	defer application.Close()
+
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", settings.ListenAddress)
+	if err != nil {
+		return fmt.Errorf("bind LISTEN_ADDRESS: %w", err)
+	}
+	return application.Serve(ctx, listener)
+}
+
+// Serve accepts connections on listener until ctx is cancelled, then waits for active requests.
+func (a *App) Serve(ctx context.Context, listener net.Listener) error {
+	server := &http.Server{
+		Handler:           a.Router,
+		ReadHeaderTimeout: readHeaderTimeout,
+		ReadTimeout:       transferTimeout,
+		WriteTimeout:      transferTimeout,
+		IdleTimeout:       idleTimeout,
+		MaxHeaderBytes:    maxHeaderBytes,
+		ErrorLog:          slog.NewLogLogger(a.logger.Handler(), slog.LevelWarn),
+	}
+	serveErr := make(chan error, 1)
+	go func() { serveErr <- server.Serve(listener) }()
+	a.logger.InfoContext(ctx, "server listening", "address", listener.Addr().String())
+
+	select {
+	case err := <-serveErr:
+		return fmt.Errorf("serve HTTP: %w", err)
+	case <-ctx.Done():
+	}
+
+	a.logger.InfoContext(ctx, "server shutting down")
+	shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
+	defer cancel()
+	if err := server.Shutdown(shutdownCtx); err != nil {
+		return fmt.Errorf("shut down HTTP server: %w", err)
+	}
+	return nil
+}

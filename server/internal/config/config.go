@@ -1,0 +1,75 @@
+// Package config reads the server's settings from environment variables.
+package config
+
+import (
+	"errors"
+	"fmt"
+	"maps"
+	"reflect"
+	"slices"
+	"strings"
+	"time"
+
+	"github.com/caarlos0/env/v11"
+)
+
+// Config holds every setting. docs/configuration.md describes them, and rules.go constrains them.
+type Config struct {
+	DatabaseURL            string `env:"DATABASE_URL"`
+	DatabaseMaxConnections int    `env:"DATABASE_MAX_CONNECTIONS" envDefault:"20"`
+
+	ListenAddress      string   `env:"LISTEN_ADDRESS" envDefault:":8080"`
+	PublicURL          string   `env:"PUBLIC_URL"`
+	RateLimitPerMinute int      `env:"RATE_LIMIT_PER_MINUTE" envDefault:"300"`
+	TrustedProxies     []string `env:"TRUSTED_PROXIES"`
+	CORSAllowedOrigins []string `env:"CORS_ALLOWED_ORIGINS"`
+	SigningSecret      string   `env:"SIGNING_SECRET"`
+
+	GoogleMapsAPIKey  string        `env:"GOOGLE_MAPS_API_KEY"`
+	GoogleMapsBaseURL string        `env:"GOOGLE_MAPS_BASE_URL"`
+	PlaceFreshness    time.Duration `env:"PLACE_FRESHNESS" envDefault:"24h"`
+	SearchMaxRounds   int           `env:"SEARCH_MAX_ROUNDS" envDefault:"4"`
+}
+
+// Load parses environment, a map from variable name to value. Its error lists every invalid
+// variable, one a line, and never includes the value of a secret.
+func Load(environment map[string]string) (Config, error) {
+	var config Config
+	parseErr := env.ParseWithOptions(&config, env.Options{
+		Environment: environment,
+		FuncMap:     map[reflect.Type]env.ParserFunc{reflect.TypeFor[string](): trimString},
+	})
+
+	problems := describeParseErrors(parseErr)
+	for _, rule := range config.evaluateRules() {
+		if !rule.isSatisfied {
+			problems[rule.variable] = rule.describeViolation(environment[rule.variable])
+		}
+	}
+	if len(problems) > 0 {
+		lines := slices.Sorted(maps.Values(problems))
+		return Config{}, fmt.Errorf("invalid configuration:\n  %s", strings.Join(lines, "\n  "))
+	}
+
+	config.PublicURL = strings.TrimSuffix(config.PublicURL, "/")
+	config.GoogleMapsBaseURL = strings.TrimSuffix(config.GoogleMapsBaseURL, "/")
+	return config, nil
+}
+
+// trimString also applies to list items, so that "a, b" equals "a,b".
+func trimString(value string) (any, error) {
+	return strings.TrimSpace(value), nil
+}
+
+// describeParseErrors returns a message per variable. The library's errors name struct fields.
+func describeParseErrors(err error) map[string]string {
+	problems := map[string]string{}
+	aggregate, _ := errors.AsType[env.AggregateError](err)
+	for _, cause := range aggregate.Errors {
+		parseErr, _ := errors.AsType[env.ParseError](cause)
+		field, _ := reflect.TypeFor[Config]().FieldByName(parseErr.Name)
+		variable := field.Tag.Get("env")
+		problems[variable] = fmt.Sprintf("%s is invalid: %v", variable, cause)
+	}
+	return problems
+}

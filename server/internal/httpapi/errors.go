@@ -1,0 +1,80 @@
+package httpapi
+
+import (
+	"errors"
+	"fmt"
+	"net/http"
+	"runtime/debug"
+
+	"github.com/gin-gonic/gin"
+
+	"sumac/internal/apigen"
+	"sumac/internal/googlemaps"
+	"sumac/internal/photo"
+)
+
+// statusClientClosedRequest is the conventional log status of a request that its client abandoned.
+const statusClientClosedRequest = 499
+
+var (
+	errInvalidRequest      = errors.New("invalid request")
+	errRouteNotFound       = errors.New("no route matches the method and path")
+	errRateLimited         = errors.New("rate limit exceeded")
+	errDatabaseUnavailable = errors.New("database is unavailable")
+)
+
+// errorMappings gives the response to each domain error. Any other error is a 500.
+var errorMappings = []struct {
+	err    error
+	status int
+	code   apigen.ErrorCode
+}{
+	{errInvalidRequest, http.StatusBadRequest, apigen.ErrorCodeInvalidRequest},
+	{photo.ErrInvalidSignature, http.StatusForbidden, apigen.ErrorCodeInvalidSignature},
+	{errRouteNotFound, http.StatusNotFound, apigen.ErrorCodeNotFound},
+	{errRateLimited, http.StatusTooManyRequests, apigen.ErrorCodeRateLimited},
+	{googlemaps.ErrUnavailable, http.StatusServiceUnavailable, apigen.ErrorCodeProviderUnavailable},
+	{errDatabaseUnavailable, http.StatusServiceUnavailable, apigen.ErrorCodeServiceUnavailable},
+}
+
+// mapError returns the status and body for err. A 5xx body never includes the underlying cause.
+func mapError(err error) (int, apigen.Error) {
+	for _, mapping := range errorMappings {
+		if !errors.Is(err, mapping.err) {
+			continue
+		}
+		if mapping.status >= http.StatusInternalServerError {
+			err = mapping.err
+		}
+		return mapping.status, apigen.Error{Code: mapping.code, Message: err.Error()}
+	}
+	return http.StatusInternalServerError,
+		apigen.Error{Code: apigen.ErrorCodeInternalError, Message: "internal server error"}
+}
+
+// abortWithError writes the response for err, and records err for the request log.
+func abortWithError(c *gin.Context, err error) {
+	_ = c.Error(err)
+	switch {
+	case c.Writer.Written():
+		c.Abort()
+	case c.Request.Context().Err() != nil:
+		c.AbortWithStatus(statusClientClosedRequest)
+	default:
+		c.AbortWithStatusJSON(mapError(err))
+	}
+}
+
+func abortWithInvalidRequest(c *gin.Context, err error) {
+	abortWithError(c, fmt.Errorf("%w: %w", errInvalidRequest, err))
+}
+
+func abortWithPanic(c *gin.Context, recovered any) {
+	abortWithError(c, fmt.Errorf("panic: %v\n%s", recovered, debug.Stack()))
+}
+
+// newParameterError returns a 400 error that names a parameter and the start of its value.
+func newParameterError(name, value, reason string) error {
+	return fmt.Errorf("%w: parameter %.100q with value %.100q: %s",
+		errInvalidRequest, name, value, reason)
+}

@@ -1,0 +1,85 @@
+// Package httpapi serves the API that openapi.yaml describes. Each resource has one file, which
+// implements its operations as methods of handler. A handler returns domain errors unchanged, and
+// errors.go maps them to responses.
+package httpapi
+
+import (
+	"database/sql"
+	"fmt"
+	"log/slog"
+	"time"
+
+	"github.com/gin-contrib/cors"
+	"github.com/gin-contrib/gzip"
+	"github.com/gin-gonic/gin"
+
+	"sumac/internal/apigen"
+	"sumac/internal/config"
+	"sumac/internal/photo"
+)
+
+// Dependencies holds what the handlers call.
+type Dependencies struct {
+	Logger      *slog.Logger
+	Now         func() time.Time
+	Pool        *sql.DB
+	PhotoSigner *photo.Signer
+}
+
+// handler implements apigen.StrictServerInterface.
+type handler struct {
+	Dependencies
+}
+
+func init() {
+	// The mode is global to Gin, and its default prints every route to standard output.
+	gin.SetMode(gin.ReleaseMode)
+}
+
+// NewRouter returns the router with every route and middleware.
+func NewRouter(settings config.Config, dependencies Dependencies) (*gin.Engine, error) {
+	validateRequest, err := newRequestValidator()
+	if err != nil {
+		return nil, err
+	}
+
+	router := gin.New()
+	// Without the fallback, a handler's context has neither the request's values nor its cancellation.
+	router.ContextWithFallback = true
+	if err := router.SetTrustedProxies(settings.TrustedProxies); err != nil {
+		return nil, fmt.Errorf("set trusted proxies: %w", err)
+	}
+
+	router.Use(
+		newRequestLogger(dependencies.Logger),
+		gzip.Gzip(gzip.BestSpeed, gzip.WithExcludedPathsRegexs([]string{photoPathSegment})),
+		gin.CustomRecoveryWithWriter(nil, abortWithPanic),
+	)
+	if len(settings.CORSAllowedOrigins) > 0 {
+		router.Use(newCORS(settings.CORSAllowedOrigins))
+	}
+	router.NoRoute(func(c *gin.Context) { abortWithError(c, errRouteNotFound) })
+
+	api := router.Group("", newRateLimiter(settings.RateLimitPerMinute), validateRequest)
+	registerOperations(api, &handler{dependencies})
+	return router, nil
+}
+
+// registerOperations replaces every generated error handler, since each has its own body format.
+func registerOperations(router gin.IRouter, operations apigen.StrictServerInterface) {
+	server := apigen.NewStrictHandlerWithOptions(operations, nil, apigen.StrictGinServerOptions{
+		RequestErrorHandlerFunc:  abortWithInvalidRequest,
+		HandlerErrorFunc:         abortWithError,
+		ResponseErrorHandlerFunc: abortWithError,
+	})
+	apigen.RegisterHandlersWithOptions(router, server, apigen.GinServerOptions{
+		ErrorHandler: func(c *gin.Context, err error, _ int) { abortWithInvalidRequest(c, err) },
+	})
+}
+
+func newCORS(allowedOrigins []string) gin.HandlerFunc {
+	options := cors.DefaultConfig()
+	options.AllowOrigins = allowedOrigins
+	options.AddAllowHeaders("Authorization")
+	return cors.New(options)
+}

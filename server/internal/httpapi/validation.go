@@ -1,0 +1,111 @@
+package httpapi
+
+import (
+	"errors"
+	"fmt"
+	"maps"
+	"net/url"
+	"slices"
+	"strings"
+	"unicode/utf8"
+
+	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/getkin/kin-openapi/openapi3filter"
+	"github.com/getkin/kin-openapi/routers"
+	"github.com/gin-gonic/gin"
+
+	"sumac/internal/apigen"
+)
+
+// newRequestValidator returns a middleware that refuses requests that violate openapi.yaml. It
+// applies only to generated routes.
+func newRequestValidator() (gin.HandlerFunc, error) {
+	spec, err := apigen.GetSpec()
+	if err != nil {
+		return nil, fmt.Errorf("load OpenAPI document: %w", err)
+	}
+	routes := indexRoutes(spec)
+
+	return func(c *gin.Context) {
+		if err := validateRequest(c, routes[c.Request.Method+" "+c.FullPath()]); err != nil {
+			abortWithError(c, err)
+		}
+	}, nil
+}
+
+// indexRoutes keys each operation by its method and Gin pattern, as in "GET /places/:placeId".
+func indexRoutes(spec *openapi3.T) map[string]*routers.Route {
+	toGinPattern := strings.NewReplacer("{", ":", "}", "")
+	routes := map[string]*routers.Route{}
+	for path, pathItem := range spec.Paths.Map() {
+		for method, operation := range pathItem.Operations() {
+			routes[method+" "+toGinPattern.Replace(path)] = &routers.Route{
+				Spec: spec, Path: path, PathItem: pathItem, Method: method, Operation: operation,
+			}
+		}
+	}
+	return routes
+}
+
+func validateRequest(c *gin.Context, route *routers.Route) error {
+	// URL.Query silently drops a malformed pair, which would leave a search unfiltered.
+	query, err := url.ParseQuery(c.Request.URL.RawQuery)
+	if err != nil {
+		return fmt.Errorf("%w: query string %.200q: %w", errInvalidRequest, c.Request.URL.RawQuery, err)
+	}
+	if err := validateQuery(query, route.Operation.Parameters); err != nil {
+		return err
+	}
+
+	input := &openapi3filter.RequestValidationInput{
+		Request:     c.Request,
+		Route:       route,
+		QueryParams: query,
+		PathParams:  map[string]string{},
+	}
+	for _, parameter := range c.Params {
+		input.PathParams[parameter.Key] = parameter.Value
+	}
+	if err := openapi3filter.ValidateRequest(c.Request.Context(), input); err != nil {
+		return describeValidationError(err, input)
+	}
+	return nil
+}
+
+// validateQuery makes the checks that the OpenAPI validator omits.
+func validateQuery(query url.Values, declared openapi3.Parameters) error {
+	for _, name := range slices.Sorted(maps.Keys(query)) {
+		value := strings.Join(query[name], ",")
+		switch {
+		case declared.GetByInAndName(openapi3.ParameterInQuery, name) == nil:
+			return newParameterError(name, value, "unknown parameter")
+		case len(query[name]) > 1:
+			return newParameterError(name, value, "must not be repeated")
+		case !utf8.ValidString(value) || strings.ContainsRune(value, 0):
+			return newParameterError(name, value, "must be valid UTF-8 without NUL")
+		}
+	}
+	return nil
+}
+
+// describeValidationError adds the parameter's value, which the validator's message omits.
+func describeValidationError(err error, input *openapi3filter.RequestValidationInput) error {
+	requestErr, isRequestErr := errors.AsType[*openapi3filter.RequestError](err)
+	if !isRequestErr || requestErr.Parameter == nil {
+		return fmt.Errorf("%w: %w", errInvalidRequest, err)
+	}
+
+	name := requestErr.Parameter.Name
+	value := input.QueryParams.Get(name)
+	if requestErr.Parameter.In == openapi3.ParameterInPath {
+		value = input.PathParams[name]
+	}
+
+	reason := requestErr.Reason
+	if schemaErr, isSchemaErr := errors.AsType[*openapi3.SchemaError](err); isSchemaErr {
+		reason = schemaErr.Reason
+	} else if requestErr.Err != nil {
+		reason = requestErr.Err.Error()
+	}
+	return newParameterError(name, value, reason)
+}

@@ -1,0 +1,9 @@
+// Package migrations embeds the SQL migrations, which goose applies in file name order.
+package migrations
+
+import "embed"
+
+// Files holds every migration.
+//
+//go:embed *
+var Files embed.FS
