@@ -5,6 +5,7 @@ import (
 	"time"
 
 	"sumac/internal/geo"
+	"sumac/internal/hours"
 )
 
 // placeFields is the field mask of Place. Searches and Details share it, so a place cached by a
@@ -97,30 +98,13 @@ type TimeZone struct {
 
 // OpeningHours lists periods. Nil Periods means unknown, and empty Periods means never open.
 type OpeningHours struct {
-	Periods []Period `json:"periods"`
+	Periods []hours.Period `json:"periods"`
 }
 
-// Period is one opening. Close is nil for a place that is always open.
-type Period struct {
-	Open  PeriodPoint  `json:"open"`
-	Close *PeriodPoint `json:"close"`
-}
-
-// PeriodPoint is a local time in the week, where Day 0 is Sunday. Only current hours have Date.
-type PeriodPoint struct {
-	Day    int   `json:"day"`
-	Hour   int   `json:"hour"`
-	Minute int   `json:"minute"`
-	Date   *Date `json:"date"`
-	// Truncated marks the edge of the seven-day window, not a real opening or closing time.
-	Truncated bool `json:"truncated"`
-}
-
-// Date is a calendar date. Day is 0 in a review's visit date.
-type Date struct {
+// YearMonth is a calendar month.
+type YearMonth struct {
 	Year  int `json:"year"`
 	Month int `json:"month"`
-	Day   int `json:"day"`
 }
 
 // Author credits the author of a photo or review.
@@ -144,7 +128,7 @@ type Review struct {
 	OriginalText   LocalizedText `json:"originalText"`
 	PublishTime    time.Time     `json:"publishTime"`
 	Author         Author        `json:"authorAttribution"`
-	VisitDate      *Date         `json:"visitDate"`
+	VisitDate      *YearMonth    `json:"visitDate"`
 	GoogleMapsURI  string        `json:"googleMapsUri"`
 	FlagContentURI string        `json:"flagContentUri"`
 }

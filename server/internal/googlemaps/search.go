@@ -2,17 +2,17 @@ package googlemaps
 
 import (
 	"context"
+	"slices"
 	"strings"
 
 	"sumac/internal/geo"
 )
 
 const (
-	// PageSize is the most places that one search call returns.
-	PageSize = 20
-	// MaxTextSearchResults is the most places that all pages of a Text Search return.
-	MaxTextSearchResults = 60
+	// MaxTextSearchPages is the page count after which Google ends a Text Search.
+	MaxTextSearchPages = 3
 
+	pageSize = 20
 	// placeLanguage is fixed because every user shares the cached places.
 	placeLanguage  = "en"
 	rankByDistance = "DISTANCE"
@@ -23,18 +23,19 @@ var searchFieldMask = "places." + strings.Join(placeFields, ",places.")
 // TextSearchRequest asks for one page of a Text Search.
 type TextSearchRequest struct {
 	Text string
-	// Type, when set, excludes the places that lack this place type.
-	Type string
 	// Bias is a preference: results can lie outside it.
 	Bias geo.Circle
 	// PageToken is the NextPageToken of the previous page. The other fields must be unchanged.
 	PageToken string
 }
 
-// SearchPage is one page of places, nearest first. NextPageToken is empty on the last page.
+// SearchPage is one page of places, nearest first, each with an ID and a Location. NextPageToken is
+// empty on the last page.
 type SearchPage struct {
 	Places        []Place `json:"places"`
 	NextPageToken string  `json:"nextPageToken"`
+	// IsFull means that Google sent as many places as a page holds.
+	IsFull bool `json:"-"`
 }
 
 type circle struct {
@@ -58,41 +59,34 @@ func newCircularArea(source geo.Circle) area {
 
 // SearchText returns one page of the places that fit request, ranked by distance.
 func (c *Client) SearchText(ctx context.Context, request TextSearchRequest) (SearchPage, error) {
-	var page SearchPage
-	err := c.callAPI(ctx, apiRequest{
+	return c.searchPlaces(ctx, apiRequest{
 		operation: "text_search",
 		origin:    placesOrigin,
 		path:      "/v1/places:searchText",
 		fieldMask: searchFieldMask + ",nextPageToken",
 		body: textSearchBody{
-			TextQuery:           request.Text,
-			IncludedType:        request.Type,
-			StrictTypeFiltering: request.Type != "",
-			LocationBias:        newCircularArea(request.Bias),
-			RankPreference:      rankByDistance,
-			LanguageCode:        placeLanguage,
-			PageSize:            PageSize,
-			PageToken:           request.PageToken,
+			TextQuery:      request.Text,
+			LocationBias:   newCircularArea(request.Bias),
+			RankPreference: rankByDistance,
+			LanguageCode:   placeLanguage,
+			PageSize:       pageSize,
+			PageToken:      request.PageToken,
 		},
-	}, &page)
-	return page, err
+	})
 }
 
 type textSearchBody struct {
-	TextQuery           string `json:"textQuery"`
-	IncludedType        string `json:"includedType,omitempty"`
-	StrictTypeFiltering bool   `json:"strictTypeFiltering,omitempty"`
-	LocationBias        area   `json:"locationBias"`
-	RankPreference      string `json:"rankPreference"`
-	LanguageCode        string `json:"languageCode"`
-	PageSize            int    `json:"pageSize"`
-	PageToken           string `json:"pageToken,omitempty"`
+	TextQuery      string `json:"textQuery"`
+	LocationBias   area   `json:"locationBias"`
+	RankPreference string `json:"rankPreference"`
+	LanguageCode   string `json:"languageCode"`
+	PageSize       int    `json:"pageSize"`
+	PageToken      string `json:"pageToken,omitempty"`
 }
 
-// SearchNearby returns the nearest PageSize places inside restriction that have any of placeTypes.
-func (c *Client) SearchNearby(ctx context.Context, restriction geo.Circle, placeTypes []string) ([]Place, error) {
-	var page SearchPage
-	err := c.callAPI(ctx, apiRequest{
+// SearchNearby returns the only page of the places inside restriction that have any of placeTypes.
+func (c *Client) SearchNearby(ctx context.Context, restriction geo.Circle, placeTypes []string) (SearchPage, error) {
+	return c.searchPlaces(ctx, apiRequest{
 		operation: "nearby_search",
 		origin:    placesOrigin,
 		path:      "/v1/places:searchNearby",
@@ -102,8 +96,19 @@ func (c *Client) SearchNearby(ctx context.Context, restriction geo.Circle, place
 			"locationRestriction": newCircularArea(restriction),
 			"rankPreference":      rankByDistance,
 			"languageCode":        placeLanguage,
-			"maxResultCount":      PageSize,
+			"maxResultCount":      pageSize,
 		},
-	}, &page)
-	return page.Places, err
+	})
+}
+
+func (c *Client) searchPlaces(ctx context.Context, request apiRequest) (SearchPage, error) {
+	var page SearchPage
+	if err := c.callAPI(ctx, request, &page); err != nil {
+		return SearchPage{}, err
+	}
+	page.IsFull = len(page.Places) >= pageSize
+	page.Places = slices.DeleteFunc(page.Places, func(place Place) bool {
+		return place.ID == "" || place.Location == nil
+	})
+	return page, nil
 }

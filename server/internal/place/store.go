@@ -1,0 +1,110 @@
+package place
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"slices"
+	"strings"
+	"time"
+
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"sumac/internal/diet"
+)
+
+// ErrNotCached means that the store has no content for a place id.
+var ErrNotCached = errors.New("place not cached")
+
+type placeRow struct {
+	ID        string
+	RetiredAt *time.Time
+}
+
+func (placeRow) TableName() string { return "places" }
+
+type contentRow struct {
+	Card
+	MatchingDiets DietArray `gorm:"type:text[]"`
+	Details       Details   `gorm:"serializer:json"`
+}
+
+func (contentRow) TableName() string { return "place_contents" }
+
+// Store reads and writes cached places.
+type Store struct {
+	db *gorm.DB
+}
+
+// NewStore returns a Store on db, which may be a transaction.
+func NewStore(db *gorm.DB) *Store {
+	return &Store{db: db}
+}
+
+// Get returns the cached place of any age, or ErrNotCached.
+func (s *Store) Get(ctx context.Context, placeID string) (Place, error) {
+	var row contentRow
+	err := s.db.WithContext(ctx).Take(&row, "place_id = ?", placeID).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return Place{}, ErrNotCached
+	}
+	if err != nil {
+		return Place{}, fmt.Errorf("read place: %w", err)
+	}
+	return Place{Card: row.Card, Details: row.Details}, nil
+}
+
+// Upsert stores places, except over content that was fetched later.
+func (s *Store) Upsert(ctx context.Context, places ...Place) error {
+	if len(places) == 0 {
+		return nil
+	}
+	contents := mapSlice(places, func(place Place) contentRow {
+		return contentRow{Card: place.Card, MatchingDiets: diet.ListMatches(place.DietTags()), Details: place.Details}
+	})
+	// Concurrent upserts overlap, and would deadlock unless all lock their rows in the same order.
+	slices.SortFunc(contents, func(a, b contentRow) int { return strings.Compare(a.ID, b.ID) })
+	contents = slices.CompactFunc(contents, func(a, b contentRow) bool { return a.ID == b.ID })
+	ids := mapSlice(contents, func(content contentRow) placeRow { return placeRow{ID: content.ID} })
+
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := tx.Clauses(buildUpsertClause("places.retired_at is not null")).Create(&ids).Error; err != nil {
+			return err
+		}
+		return tx.Clauses(buildUpsertClause("place_contents.fetched_at <= excluded.fetched_at")).Create(&contents).Error
+	})
+	if err != nil {
+		return fmt.Errorf("upsert %d places: %w", len(contents), err)
+	}
+	return nil
+}
+
+// buildUpsertClause makes an insert overwrite the existing rows that satisfy condition.
+func buildUpsertClause(condition string) clause.OnConflict {
+	return clause.OnConflict{UpdateAll: true, Where: clause.Where{Exprs: []clause.Expression{gorm.Expr(condition)}}}
+}
+
+// retirePlace deletes the content of placeID and keeps its id. An id never stored leaves no row.
+func (s *Store) retirePlace(ctx context.Context, placeID string, retiredAt time.Time) error {
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := tx.Model(&placeRow{}).Where("id = ?", placeID).Update("retired_at", retiredAt).Error; err != nil {
+			return err
+		}
+		return tx.Delete(&contentRow{}, "place_id = ?", placeID).Error
+	})
+	if err != nil {
+		return fmt.Errorf("retire place: %w", err)
+	}
+	return nil
+}
+
+func (s *Store) isRetiredAfter(ctx context.Context, placeID string, cutoff time.Time) (bool, error) {
+	var rowCount int64
+	err := s.db.WithContext(ctx).Model(&placeRow{}).
+		Where("id = ? and retired_at > ?", placeID, cutoff).Count(&rowCount).Error
+	if err != nil {
+		return false, fmt.Errorf("read place retirement: %w", err)
+	}
+	return rowCount > 0, nil
+}
