@@ -1,0 +1,88 @@
+package search
+
+import (
+	"slices"
+	"strings"
+
+	"sumac/internal/cuisine"
+	"sumac/internal/diet"
+	"sumac/internal/googlemaps"
+	"sumac/internal/place"
+)
+
+// providerQuery is a Text Search for text, or a Nearby Search for any of placeTypes.
+type providerQuery struct {
+	// key identifies the query in coverage_circles. It derives from the other fields, so a changed
+	// query starts without coverage.
+	key        string
+	text       string
+	placeTypes []string
+	// maxPageCount is the page count at which the provider truncates the results.
+	maxPageCount int
+}
+
+// queryGroup holds the queries that together find every candidate for one diet or cuisine.
+type queryGroup []providerQuery
+
+var (
+	restaurantQuery = newTextQuery("restaurant")
+	halalQuery      = newTextQuery("halal restaurant")
+	veganQuery      = newTextQuery("vegan restaurant")
+	vegetarianQuery = newTextQuery("vegetarian restaurant")
+)
+
+var dietQueryGroups = map[diet.Diet]queryGroup{
+	diet.Halal:      {halalQuery},
+	diet.Kosher:     {newTextQuery("kosher restaurant")},
+	diet.Vegan:      {veganQuery},
+	diet.Vegetarian: {vegetarianQuery, veganQuery},
+	diet.Pescatarian: {
+		newTextQuery("pescatarian restaurant"), vegetarianQuery, veganQuery,
+		newTypeQuery(diet.Pescatarian.GoogleTypes()),
+	},
+	diet.GlutenFree: {newTextQuery("gluten-free restaurant")},
+	diet.DairyFree:  {newTextQuery("dairy-free restaurant"), veganQuery},
+	// No query selects on the alcohol booleans, so halal places serve as candidates.
+	diet.AlcoholFree: {newTextQuery("alcohol-free restaurant"), halalQuery},
+}
+
+func newTextQuery(text string) providerQuery {
+	return providerQuery{key: "text:" + text, text: text, maxPageCount: googlemaps.MaxTextSearchPages}
+}
+
+func newTypeQuery(placeTypes []string) providerQuery {
+	return providerQuery{key: "types:" + strings.Join(placeTypes, ","), placeTypes: placeTypes, maxPageCount: 1}
+}
+
+// buildCuisineGroup also asks for the cuisine's subtypes, since a text search for Japanese
+// restaurants is not known to include the sushi ones.
+func buildCuisineGroup(selected cuisine.Cuisine) queryGroup {
+	group := queryGroup{newTextQuery(strings.ReplaceAll(string(selected), "_", " ") + " restaurant")}
+	if placeTypes := selected.GoogleTypes(); len(placeTypes) > 1 {
+		group = append(group, newTypeQuery(placeTypes[1:]))
+	}
+	return group
+}
+
+// listQueryGroups returns one group for each diet and cuisine of query, and at least one group.
+func listQueryGroups(query place.Query) []queryGroup {
+	var groups []queryGroup
+	for _, selected := range query.Diets {
+		groups = append(groups, dietQueryGroups[selected])
+	}
+	if query.Cuisine != "" {
+		groups = append(groups, buildCuisineGroup(query.Cuisine))
+	}
+	if len(groups) == 0 {
+		return []queryGroup{{restaurantQuery}}
+	}
+	return groups
+}
+
+func listQueryKeys(groups []queryGroup) []string {
+	var keys []string
+	for _, query := range slices.Concat(groups...) {
+		keys = append(keys, query.key)
+	}
+	return keys
+}
