@@ -5,6 +5,7 @@ import (
 	"net/http"
 	"regexp"
 
+	"sumac/dev/fakegoogle/gazetteer"
 	"sumac/dev/fakegoogle/wire"
 )
 
@@ -19,7 +20,11 @@ func (s *Server) getDetails(request *http.Request) (any, error) {
 	if err := validateSessionToken(query.Get("sessionToken")); err != nil {
 		return nil, err
 	}
-	entry, err := s.resolvePlaceID(request.PathValue("placeID"))
+	placeID := request.PathValue("placeID")
+	if city, isCity := gazetteer.GetCity(placeID); isCity {
+		return applyMask(mask, encodeCity(city, query.Get("languageCode"))), nil
+	}
+	entry, err := s.resolvePlaceID(placeID)
 	if err != nil {
 		return nil, err
 	}

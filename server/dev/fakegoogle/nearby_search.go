@@ -14,11 +14,8 @@ func (s *Server) searchNearby(request *http.Request) (any, error) {
 	if err != nil {
 		return nil, err
 	}
-	var search wire.NearbySearchRequest
-	if err := decodeBody(request, &search); err != nil {
-		return nil, err
-	}
-	if err := validateNearbySearch(search); err != nil {
+	search, err := decodeBody(request, validateNearbySearch)
+	if err != nil {
 		return nil, err
 	}
 

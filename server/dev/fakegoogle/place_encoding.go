@@ -7,9 +7,7 @@ import (
 	"slices"
 	"time"
 
-	"golang.org/x/text/language"
-	"golang.org/x/text/language/display"
-
+	"sumac/dev/fakegoogle/gazetteer"
 	"sumac/dev/fakegoogle/wire"
 )
 
@@ -40,7 +38,7 @@ func (s *Server) encodePlace(entry *Entry) wire.Place {
 		DisplayName:              encodeText(entry.Name),
 		FormattedAddress:         entry.Address,
 		ShortFormattedAddress:    cmp.Or(entry.ShortAddress, entry.Address),
-		AddressComponents:        encodeAddressComponents(entry),
+		AddressComponents:        encodeAddressComponents(&entry.Place, "en"),
 		Location:                 toLatLng(entry.Location),
 		Types:                    entry.Types,
 		PrimaryType:              entry.Types[0],
@@ -81,7 +79,7 @@ func encodeText(text string) wire.Text {
 	return wire.Text{Text: text, LanguageCode: "en"}
 }
 
-func encodeAddressComponents(entry *Entry) []wire.AddressComponent {
+func encodeAddressComponents(place *Place, languageCode string) []wire.AddressComponent {
 	var components []wire.AddressComponent
 	addComponent := func(longText, shortText string, types ...string) {
 		if shortText != "" {
@@ -89,11 +87,9 @@ func encodeAddressComponents(entry *Entry) []wire.AddressComponent {
 				wire.AddressComponent{LongText: longText, ShortText: shortText, Types: append(types, "political")})
 		}
 	}
-	addComponent(entry.Sublocality, entry.Sublocality, "sublocality_level_1", "sublocality")
-	addComponent(entry.Locality, entry.Locality, "locality")
-	if region, err := language.ParseRegion(entry.CountryCode); err == nil {
-		addComponent(display.English.Regions().Name(region), entry.CountryCode, "country")
-	}
+	addComponent(place.Sublocality, place.Sublocality, "sublocality_level_1", "sublocality")
+	addComponent(place.Locality, place.Locality, "locality")
+	addComponent(gazetteer.FormatCountry(place.CountryCode, languageCode), place.CountryCode, "country")
 	return components
 }
 

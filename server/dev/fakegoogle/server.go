@@ -50,6 +50,9 @@ func New(catalog Catalog) *Server {
 	s.addEndpoint(NearbySearch, "POST /v1/places:searchNearby", s.searchNearby)
 	s.addEndpoint(Details, "GET /v1/places/{placeID}", s.getDetails)
 	s.addEndpoint(PhotoMedia, "GET /v1/places/{placeID}/photos/{reference}/media", s.getPhotoMedia)
+	s.addEndpoint(Autocomplete, "POST /v1/places:autocomplete", suggestPlaces)
+	s.addEndpoint(Geocode, "GET /v4/geocode/address/{address...}", geocodeAddress)
+	s.addEndpoint(Routes, "POST /directions/v2:computeRoutes", s.computeRoutes)
 	s.mux.HandleFunc("GET /images/{placeID}/{index}", s.serveImage)
 	return s
 }
@@ -101,13 +104,14 @@ func validateKey(request *http.Request) error {
 	}
 }
 
-func decodeBody(request *http.Request, target any) error {
+func decodeBody[Body any](request *http.Request, validateBody func(Body) error) (Body, error) {
+	var body Body
 	decoder := json.NewDecoder(request.Body)
 	decoder.DisallowUnknownFields()
-	if err := decoder.Decode(target); err != nil {
-		return newInvalidArgument("Invalid JSON payload received: %v.", err)
+	if err := decoder.Decode(&body); err != nil {
+		return body, newInvalidArgument("Invalid JSON payload received: %v.", err)
 	}
-	return nil
+	return body, validateBody(body)
 }
 
 // validateEnum also accepts an unset value.

@@ -24,11 +24,8 @@ func (s *Server) searchText(request *http.Request) (any, error) {
 	if err != nil {
 		return nil, err
 	}
-	var search wire.TextSearchRequest
-	if err := decodeBody(request, &search); err != nil {
-		return nil, err
-	}
-	if err := validateTextSearch(search); err != nil {
+	search, err := decodeBody(request, validateTextSearch)
+	if err != nil {
 		return nil, err
 	}
 	offset, err := parsePageToken(search)
