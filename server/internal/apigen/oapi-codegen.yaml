@@ -13,7 +13,6 @@ output-options:
   name-normalizer: ToCamelCaseWithInitialisms
   skip-prune: true
   exclude-tags:
-    - search
     - places
     - photos
     - cities

@@ -28,7 +28,8 @@ func (g *Group[T]) Do(
 				err = fmt.Errorf("coalesced operation panicked: %v\n%s", cause, debug.Stack())
 			}
 		}()
-		operationCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), timeout)
+		// Not derived from ctx, because Gin reuses a handler's context after the handler returns.
+		operationCtx, cancel := context.WithTimeout(context.Background(), timeout)
 		defer cancel()
 		return operation(operationCtx)
 	})

@@ -16,6 +16,8 @@ import (
 	"sumac/internal/apigen"
 	"sumac/internal/config"
 	"sumac/internal/photo"
+	"sumac/internal/place"
+	"sumac/internal/search"
 )
 
 // Dependencies holds what the handlers call.
@@ -24,6 +26,8 @@ type Dependencies struct {
 	Now         func() time.Time
 	Pool        *sql.DB
 	PhotoSigner *photo.Signer
+	Places      *place.Service
+	Search      *search.Service
 }
 
 // handler implements apigen.StrictServerInterface.

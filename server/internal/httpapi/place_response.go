@@ -1,0 +1,60 @@
+package httpapi
+
+import (
+	"time"
+
+	"sumac/internal/apigen"
+	"sumac/internal/diet"
+	"sumac/internal/hours"
+	"sumac/internal/place"
+)
+
+// buildPlaceResponse is the one mapping from a card to the API's Place. Its hours count from now.
+func (h *handler) buildPlaceResponse(card place.Card, now time.Time) apigen.Place {
+	availability := card.Hours.ComputeAvailability(now)
+	response := apigen.Place{
+		PlaceID:          card.ID,
+		Name:             card.Name,
+		Lat:              card.Location.Lat,
+		Lng:              card.Location.Lng,
+		Address:          card.Address,
+		Locality:         card.Locality,
+		CountryCode:      card.CountryCode,
+		Cuisine:          string(card.Cuisine),
+		BusinessStatus:   apigen.PlaceBusinessStatus(card.BusinessStatus),
+		Rating:           card.Rating,
+		RatingCount:      card.RatingCount,
+		DietTags:         buildDietTagResponses(card.DietTags()),
+		OpenIntervals:    buildIntervalResponses(availability.OpenIntervals),
+		IsAlwaysOpen:     availability.IsAlwaysOpen,
+		HoursValidUntil:  availability.ValidUntil,
+		UtcOffsetMinutes: availability.UTCOffsetMinutes,
+	}
+	if card.PhotoCount > 0 {
+		response.PhotoURL = new(h.PhotoSigner.SignURL(card.ID, 0))
+	}
+	return response
+}
+
+func buildDietTagResponses(tags []diet.Tag) []apigen.DietTag {
+	responses := make([]apigen.DietTag, len(tags))
+	for index, tag := range tags {
+		responses[index] = apigen.DietTag{
+			Diet:           apigen.Diet(tag.Diet),
+			ProviderSignal: tag.ProviderSignal,
+			ConfirmCount:   tag.ConfirmCount,
+			RejectCount:    tag.RejectCount,
+			State:          apigen.DietTagState(tag.State),
+			IsMatch:        tag.IsMatch,
+		}
+	}
+	return responses
+}
+
+func buildIntervalResponses(intervals []hours.Interval) []apigen.OpenInterval {
+	responses := make([]apigen.OpenInterval, len(intervals))
+	for index, interval := range intervals {
+		responses[index] = apigen.OpenInterval{Start: interval.Start, End: interval.End}
+	}
+	return responses
+}
