@@ -1,0 +1,61 @@
+package apitest
+
+import (
+	"encoding/json"
+	"net/http"
+	"net/http/httptest"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"sumac/internal/apigen"
+)
+
+// Response is a complete HTTP response.
+type Response struct {
+	Status int
+	Header http.Header
+	Body   string
+}
+
+// Get sends a GET request for target, a path with its query string.
+func (s *Server) Get(tb testing.TB, target string) Response {
+	tb.Helper()
+	return s.Send(tb, httptest.NewRequestWithContext(tb.Context(), http.MethodGet, target, nil))
+}
+
+// Send passes request to the router. It fails the test if the response violates openapi.yaml.
+func (s *Server) Send(tb testing.TB, request *http.Request) Response {
+	tb.Helper()
+	recorder := httptest.NewRecorder()
+	s.App.Router.ServeHTTP(recorder, request)
+	response := Response{Status: recorder.Code, Header: recorder.Header(), Body: recorder.Body.String()}
+	if err := validateResponse(request, response); err != nil {
+		tb.Errorf("response to %s %s violates openapi.yaml: %v", request.Method, request.URL, err)
+	}
+	return response
+}
+
+// GetJSON sends a GET request for target, requires a 200 and returns the decoded body.
+func GetJSON[Body any](tb testing.TB, server *Server, target string) Body {
+	tb.Helper()
+	return DecodeJSON[Body](tb, server.Get(tb, target), http.StatusOK)
+}
+
+// DecodeJSON requires expectedStatus and returns the decoded body of response.
+func DecodeJSON[Body any](tb testing.TB, response Response, expectedStatus int) Body {
+	tb.Helper()
+	require.Equal(tb, expectedStatus, response.Status, response.Body)
+	var body Body
+	require.NoError(tb, json.Unmarshal([]byte(response.Body), &body))
+	return body
+}
+
+// RequireError requires an error response with expectedStatus and expectedCode, and returns its
+// message.
+func RequireError(tb testing.TB, response Response, expectedStatus int, expectedCode apigen.ErrorCode) string {
+	tb.Helper()
+	failure := DecodeJSON[apigen.Error](tb, response, expectedStatus)
+	require.Equal(tb, expectedCode, failure.Code, failure.Message)
+	return failure.Message
+}
