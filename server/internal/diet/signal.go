@@ -20,18 +20,16 @@ type Evidence struct {
 // DetectSignals returns the diets that evidence states directly; BuildTags adds the implied ones.
 // The result is never nil.
 func DetectSignals(evidence Evidence) []Diet {
-	titleDiets := slices.Concat(findTitleDiets(evidence.Name), findTitleDiets(evidence.TypeLabel))
-	summaryDiets := findSummaryDiets(evidence.Summary)
+	textDiets := findStatedDiets(evidence)
 	alcoholFlags := []*bool{evidence.ServesBeer, evidence.ServesWine, evidence.ServesCocktails}
 
 	return filterDiets(func(diet Diet) bool {
-		isInTitle := slices.Contains(titleDiets, diet)
+		isStated := slices.Contains(textDiets, diet) || hasDietType(evidence.Types, diet)
 		if diet == AlcoholFree {
 			hasEveryFlag := !slices.Contains(alcoholFlags, nil)
-			return !slices.ContainsFunc(alcoholFlags, isTrue) && (hasEveryFlag || isInTitle)
+			return (isStated || hasEveryFlag) && !slices.ContainsFunc(alcoholFlags, isTrue)
 		}
-		return isInTitle || slices.Contains(summaryDiets, diet) || hasDietType(evidence.Types, diet) ||
-			(diet == Vegetarian && isTrue(evidence.ServesVegetarianFood))
+		return isStated || (diet == Vegetarian && isTrue(evidence.ServesVegetarianFood))
 	})
 }
 

@@ -1,0 +1,51 @@
+package diet
+
+var french = vocabulary{
+	terms: map[role]map[Diet]string{
+		roleTerm: {
+			Halal:       `hallal, halals`,
+			Kosher:      `casher(s|e|es), cacher, cachère(s), kasher, kascher`,
+			Vegan:       `végane(s), végétalien(s|ne|nes)`,
+			Vegetarian:  `végétarien(s|ne|nes), végé(s)`,
+			Pescatarian: `pescétarien(s|ne|nes), pescatarien(s|ne|nes), pesco-végétarien(s|ne|nes)`,
+			GlutenFree:  `sans gluten, ni gluten`,
+			DairyFree:   `sans produits laitiers, sans produit laitier, ni produits laitiers`,
+			AlcoholFree: `sans alcool`,
+		},
+		roleRelatedTerm: {
+			Kosher:     `cacherout, cacheroute`,
+			GlutenFree: `cœliaque(s)`,
+			DairyFree:  `sans lactose, ni lactose, sans lait`,
+		},
+		roleProduct: {AlcoholFree: `alcool(s)`, DairyFree: `produits laitiers`},
+	},
+	words: map[role]string{
+		roleSubject: `resto, bistrot, cantine, table, adresse, établissement, comptoir, traiteur, crêperie,
+			boulangerie, pâtisserie(s), salon de thé, carte, plat(s), repas, assiette(s), formule(s),
+			spécialité(s), recette(s), nourriture, restauration, gastronomie, déjeuner(s), viande(s), poulet,
+			grillade(s), couscous, galette(s), pain(s), gâteau(x), salade(s), soupe(s), sandwichs, pâtes`,
+		roleGeneric: `choix`,
+		roleProduct: `sel, cornichon(s), vin(s), bière(s), cidre(s), boisson(s), jus, lait(s), fromage(s),
+			huile(s), farine(s), porc`,
+		roleUnrelated: `boucher(s|ie|ies), épicerie(s), marché(s), supermarché(s), magasin(s), boutique(s),
+			cours de cuisine, atelier de cuisine, ateliers de cuisine, livres de cuisine`,
+		roleModifier: `est, sont, tout(e|es), tous, aussi, entièrement, exclusivement, uniquement, strictement,
+			certifié(e|s|es), garanti(e|s|es), adapté(e|s|es), disponible(s), bio, maison, rapide, pas cher,
+			sans prétention, sans chichis, sans sucre, traditionnel*, familial*, gastronomique(s), gourmand*,
+			africain*, asiatique(s), chinois*, coréen*, français*, indien*, italien*, japonais*, libanais*,
+			marocain*, méditerranéen*, oriental*, pakistanais*, thaïlandais*, turc(s), turque(s), vietnamien*`,
+		roleConjunction: `et, ou, ainsi que`,
+		roleConnector:   `avec, pour, aux, dont, propose, proposant, sert, servant, offre, offrant`,
+		roleBoundary:    `le, la, les, un, une, des, du, de, au, en, dans, sur, qui, son, sa, ses`,
+		roleContrast:    `mais, désormais, maintenant`,
+		roleNegator: `pas, pas de, pas d', ne, n'est, n'est plus, n'a, n'ont, n'offre, n'y, plus de, plus d', sans,
+			ni, aucun(e), jamais, rien, sauf, hors, absence, indisponible(s), retiré(e|s|es), supprimé(e|s|es),
+			anciennement, autrefois, auparavant, bientôt, prochainement, à proximité, voisin(e)`,
+		roleHedge: `était, étaient, sera, seront, presque, quasi, peut-être, soi-disant, faux, fausse`,
+		roleOtherPlace: `à côté, près, proche, en face, face à, derrière, au-dessus, ancien(ne), de style, de type,
+			façon, inspiré(e|s|es), inspiration`,
+		// "Cacher" is also the verb "to hide".
+		roleUnknown: `se cacher, à cacher, de cacher, pour cacher, vous cacher, style casher, style cacher,
+			style kasher, non loin, non seulement`,
+	},
+}
