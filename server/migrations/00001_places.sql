@@ -1,5 +1,6 @@
 -- +goose Up
 create extension if not exists cube;
+create extension if not exists btree_gist;
 
 -- A point on the sphere, in metres. The chord between two points sorts like their great-circle
 -- distance, with no special case at the poles or the antimeridian.
@@ -45,6 +46,8 @@ create table place_contents (
 );
 
 create index place_contents_position_idx on place_contents using gist (position);
+create index place_contents_cuisine_idx on place_contents using gist (cuisine, position)
+  where cuisine <> 'other';
 create index place_contents_halal_idx on place_contents using gist (position)
   where matching_diets @> '{halal}';
 create index place_contents_kosher_idx on place_contents using gist (position)

@@ -10,7 +10,6 @@ import (
 	"sumac/internal/cuisine"
 	"sumac/internal/diet"
 	"sumac/internal/googlemaps"
-	"sumac/internal/hours"
 )
 
 var closedStatuses = map[string]BusinessStatus{
@@ -60,12 +59,7 @@ func convertCard(source googlemaps.Place, fetchedAt time.Time) Card {
 			ServesWine:           source.ServesWine,
 			ServesCocktails:      source.ServesCocktails,
 		}),
-		Hours: hours.Schedule{
-			TimeZone:  source.TimeZone.ID,
-			Regular:   source.RegularOpeningHours.Periods,
-			Current:   source.CurrentOpeningHours.Periods,
-			FetchedAt: fetchedAt,
-		},
+		Hours:     convertHours(source, fetchedAt),
 		FetchedAt: fetchedAt,
 	}
 }

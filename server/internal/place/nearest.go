@@ -48,13 +48,16 @@ func (s *Store) FindNearest(ctx context.Context, query Query, fetchedAfter time.
 		statement = statement.Where("matching_diets @> '{" + string(selected) + "}'")
 	}
 	if query.Cuisine != "" {
-		statement = statement.Where("cuisine = ?", query.Cuisine)
+		// The inequality is the predicate of the cuisine index.
+		statement = statement.Where("cuisine = ? and cuisine <> 'other'", query.Cuisine)
 	}
 
 	// Ordering by name too would rule out the nearest-neighbour scan, so ties are broken in Go.
+	// The subquery hides the limit from the planner, which underestimates the rows in the box and
+	// would otherwise choose to sort them all.
 	var cards []Card
 	err := statement.Order(clause.OrderBy{Expression: gorm.Expr(
-		"position <-> to_position(?, ?) fetch first ? rows with ties", center.Lat, center.Lng, query.Limit,
+		"position <-> to_position(?, ?) fetch first (select ?::int) rows with ties", center.Lat, center.Lng, query.Limit,
 	)}).Find(&cards).Error
 	if err != nil {
 		return nil, fmt.Errorf("find nearest places: %w", err)
