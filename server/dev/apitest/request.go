@@ -21,7 +21,17 @@ type Response struct {
 // Get sends a GET request for target, a path with its query string.
 func (s *Server) Get(tb testing.TB, target string) Response {
 	tb.Helper()
-	return s.Send(tb, httptest.NewRequestWithContext(tb.Context(), http.MethodGet, target, nil))
+	return s.Send(tb, NewRequest(tb, http.MethodGet, target, nil))
+}
+
+// NewRequest returns a request without a body, for Send.
+func NewRequest(tb testing.TB, method, target string, headers map[string]string) *http.Request {
+	tb.Helper()
+	request := httptest.NewRequestWithContext(tb.Context(), method, target, nil)
+	for name, value := range headers {
+		request.Header.Set(name, value)
+	}
+	return request
 }
 
 // Send passes request to the router. It fails the test if the response violates openapi.yaml.

@@ -12,8 +12,5 @@ compatibility:
 output-options:
   name-normalizer: ToCamelCaseWithInitialisms
   skip-prune: true
+  # Tags of openapi.yaml that the server does not implement, one a line.
   exclude-tags:
-    - places
-    - photos
-    - cities
-    - directions

@@ -5,13 +5,16 @@ import (
 
 	"github.com/gin-gonic/gin"
 
+	"sumac/internal/city"
 	"sumac/internal/config"
 	"sumac/internal/database"
+	"sumac/internal/directions"
 	"sumac/internal/googlemaps"
 	"sumac/internal/httpapi"
 	"sumac/internal/photo"
 	"sumac/internal/place"
 	"sumac/internal/search"
+	"sumac/internal/web"
 )
 
 // buildRouter constructs each service and passes it to the router.
@@ -24,14 +27,20 @@ func buildRouter(settings config.Config, options Options, pool *sql.DB) (*gin.En
 		APIKey:  settings.GoogleMapsAPIKey,
 		BaseURL: settings.GoogleMapsBaseURL,
 	})
+	places := place.NewService(place.NewStore(db), provider, settings.PlaceFreshness, options.Now)
+	photoSigner := photo.NewSigner(settings.SigningSecret)
 	searchConfig := search.Config{Freshness: settings.PlaceFreshness, MaxRounds: settings.SearchMaxRounds}
 
 	return httpapi.NewRouter(settings, httpapi.Dependencies{
 		Logger:      options.Logger,
 		Now:         options.Now,
 		Pool:        pool,
-		PhotoSigner: photo.NewSigner(settings.SigningSecret),
-		Places:      place.NewService(place.NewStore(db), provider, settings.PlaceFreshness, options.Now),
+		Cities:      city.NewService(provider),
+		Directions:  directions.NewService(places, provider),
+		Photos:      photo.NewService(places, provider),
+		PhotoSigner: photoSigner,
+		Places:      places,
 		Search:      search.NewService(db, provider, searchConfig, options.Now, options.Logger),
+		Site:        &web.Site{Settings: settings, Now: options.Now, Places: places, PhotoSigner: photoSigner},
 	})
 }

@@ -29,6 +29,13 @@ type Config struct {
 	GoogleMapsBaseURL string        `env:"GOOGLE_MAPS_BASE_URL"`
 	PlaceFreshness    time.Duration `env:"PLACE_FRESHNESS" envDefault:"24h"`
 	SearchMaxRounds   int           `env:"SEARCH_MAX_ROUNDS" envDefault:"4"`
+
+	AppleTeamID             string   `env:"APPLE_TEAM_ID"`
+	IOSBundleID             string   `env:"IOS_BUNDLE_ID" envDefault:"app.sumac"`
+	AndroidPackageName      string   `env:"ANDROID_PACKAGE_NAME" envDefault:"app.sumac"`
+	AndroidCertFingerprints []string `env:"ANDROID_CERT_FINGERPRINTS"`
+	AppStoreURL             string   `env:"APP_STORE_URL"`
+	PlayStoreURL            string   `env:"PLAY_STORE_URL"`
 }
 
 // Load parses environment, a map from variable name to value. Its error lists every invalid

@@ -5,6 +5,7 @@ import (
 	"net"
 	"net/netip"
 	"net/url"
+	"regexp"
 	"slices"
 	"strconv"
 	"strings"
@@ -15,6 +16,11 @@ import (
 const (
 	minSecretLength        = 32
 	minSecretDistinctBytes = 10
+)
+
+var (
+	appleTeamIDPattern = regexp.MustCompile(`^[A-Z0-9]{10}$`)
+	fingerprintPattern = regexp.MustCompile(`^[0-9A-F]{2}(:[0-9A-F]{2}){31}$`)
 )
 
 // rule is the result of checking one variable.
@@ -52,6 +58,12 @@ func (c Config) evaluateRules() []rule {
 			"an http or https URL"),
 		newRule("PLACE_FRESHNESS", c.PlaceFreshness > 0, "a positive duration, such as 24h"),
 		newRule("SEARCH_MAX_ROUNDS", c.SearchMaxRounds > 0, "a positive integer"),
+		newRule("APPLE_TEAM_ID", c.AppleTeamID == "" || appleTeamIDPattern.MatchString(c.AppleTeamID),
+			"10 upper-case letters and digits"),
+		newRule("ANDROID_CERT_FINGERPRINTS", areAllValid(c.AndroidCertFingerprints, fingerprintPattern.MatchString),
+			"comma-separated SHA-256 fingerprints in the form AB:CD:..."),
+		newRule("APP_STORE_URL", c.AppStoreURL == "" || isHTTPURL(c.AppStoreURL), "an http or https URL"),
+		newRule("PLAY_STORE_URL", c.PlayStoreURL == "" || isHTTPURL(c.PlayStoreURL), "an http or https URL"),
 	}
 }
 

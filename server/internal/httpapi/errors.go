@@ -9,8 +9,10 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"sumac/internal/apigen"
+	"sumac/internal/city"
 	"sumac/internal/googlemaps"
 	"sumac/internal/photo"
+	"sumac/internal/place"
 )
 
 // statusClientClosedRequest is the conventional log status of a request that its client abandoned.
@@ -32,6 +34,9 @@ var errorMappings = []struct {
 	{errInvalidRequest, http.StatusBadRequest, apigen.ErrorCodeInvalidRequest},
 	{photo.ErrInvalidSignature, http.StatusForbidden, apigen.ErrorCodeInvalidSignature},
 	{errRouteNotFound, http.StatusNotFound, apigen.ErrorCodeNotFound},
+	{photo.ErrNotFound, http.StatusNotFound, apigen.ErrorCodeNotFound},
+	{place.ErrNotFound, http.StatusNotFound, apigen.ErrorCodePlaceNotFound},
+	{city.ErrNotFound, http.StatusNotFound, apigen.ErrorCodeCityNotFound},
 	{errRateLimited, http.StatusTooManyRequests, apigen.ErrorCodeRateLimited},
 	{googlemaps.ErrUnavailable, http.StatusServiceUnavailable, apigen.ErrorCodeProviderUnavailable},
 	{errDatabaseUnavailable, http.StatusServiceUnavailable, apigen.ErrorCodeServiceUnavailable},
@@ -75,6 +80,6 @@ func abortWithPanic(c *gin.Context, recovered any) {
 
 // newParameterError returns a 400 error that names a parameter and the start of its value.
 func newParameterError(name, value, reason string) error {
-	return fmt.Errorf("%w: parameter %.100q with value %.100q: %s",
+	return fmt.Errorf("%w: parameter %.100q with value %.100q: %.500s",
 		errInvalidRequest, name, value, reason)
 }

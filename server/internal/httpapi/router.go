@@ -14,10 +14,13 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"sumac/internal/apigen"
+	"sumac/internal/city"
 	"sumac/internal/config"
+	"sumac/internal/directions"
 	"sumac/internal/photo"
 	"sumac/internal/place"
 	"sumac/internal/search"
+	"sumac/internal/web"
 )
 
 // Dependencies holds what the handlers call.
@@ -25,9 +28,13 @@ type Dependencies struct {
 	Logger      *slog.Logger
 	Now         func() time.Time
 	Pool        *sql.DB
+	Cities      *city.Service
+	Directions  *directions.Service
+	Photos      *photo.Service
 	PhotoSigner *photo.Signer
 	Places      *place.Service
 	Search      *search.Service
+	Site        *web.Site
 }
 
 // handler implements apigen.StrictServerInterface.
@@ -42,7 +49,7 @@ func init() {
 
 // NewRouter returns the router with every route and middleware.
 func NewRouter(settings config.Config, dependencies Dependencies) (*gin.Engine, error) {
-	validateRequest, err := newRequestValidator()
+	requestValidator, err := newRequestValidator()
 	if err != nil {
 		return nil, err
 	}
@@ -58,13 +65,19 @@ func NewRouter(settings config.Config, dependencies Dependencies) (*gin.Engine, 
 		newRequestLogger(dependencies.Logger),
 		gzip.Gzip(gzip.BestSpeed, gzip.WithExcludedPathsRegexs([]string{photoPathSegment})),
 		gin.CustomRecoveryWithWriter(nil, abortWithPanic),
+		setDefaultHeaders,
 	)
+	limitRate := newRateLimiter(settings.RateLimitPerMinute)
+
+	// Routes added before the CORS middleware are outside it, so it cannot refuse a form post to them.
+	dependencies.Site.RegisterRoutes(router.Group("", limitRate))
+
 	if len(settings.CORSAllowedOrigins) > 0 {
 		router.Use(newCORS(settings.CORSAllowedOrigins))
 	}
 	router.NoRoute(func(c *gin.Context) { abortWithError(c, errRouteNotFound) })
 
-	api := router.Group("", newRateLimiter(settings.RateLimitPerMinute), validateRequest)
+	api := router.Group("", limitRate, requestValidator)
 	registerOperations(api, &handler{dependencies})
 	return router, nil
 }

@@ -1,0 +1,76 @@
+package httpapi
+
+import (
+	"context"
+	"errors"
+
+	"sumac/internal/apigen"
+	"sumac/internal/city"
+	"sumac/internal/googlemaps"
+)
+
+// SuggestCities handles GET /cities/suggestions.
+func (h *handler) SuggestCities(
+	ctx context.Context, request apigen.SuggestCitiesRequestObject,
+) (apigen.SuggestCitiesResponseObject, error) {
+	query, err := parseCityQuery(request.Params.Query)
+	if err != nil {
+		return nil, err
+	}
+	suggestions, err := h.Cities.ListSuggestions(ctx, query,
+		resolveLanguage(request.Params.Language), formatSessionToken(request.Params.AutocompleteSession))
+	if err != nil {
+		return nil, err
+	}
+	return apigen.SuggestCities200JSONResponse{Suggestions: mapSlice(suggestions, buildCitySuggestion)}, nil
+}
+
+// GetCityCenter handles GET /cities/{cityId}.
+func (h *handler) GetCityCenter(
+	ctx context.Context, request apigen.GetCityCenterRequestObject,
+) (apigen.GetCityCenterResponseObject, error) {
+	center, err := h.Cities.GetCenter(ctx, request.CityID, formatSessionToken(request.Params.AutocompleteSession))
+	if err != nil {
+		return nil, err
+	}
+	return apigen.GetCityCenter200JSONResponse{Lat: center.Lat, Lng: center.Lng}, nil
+}
+
+// GeocodeCity handles GET /geocode.
+func (h *handler) GeocodeCity(
+	ctx context.Context, request apigen.GeocodeCityRequestObject,
+) (apigen.GeocodeCityResponseObject, error) {
+	query, err := parseCityQuery(request.Params.Query)
+	if err != nil {
+		return nil, err
+	}
+	match, err := h.Cities.FindByName(ctx, query, resolveLanguage(request.Params.Language))
+	if errors.Is(err, city.ErrNotFound) {
+		return apigen.GeocodeCity200JSONResponse{City: nil}, nil
+	}
+	if err != nil {
+		return nil, err
+	}
+	return apigen.GeocodeCity200JSONResponse{
+		City: &apigen.City{Name: match.Name, Region: match.Region, Lat: match.Center.Lat, Lng: match.Center.Lng},
+	}, nil
+}
+
+func parseCityQuery(text string) (city.Query, error) {
+	query, err := city.ParseQuery(text)
+	if err != nil {
+		return "", newParameterError("query", text, err.Error())
+	}
+	return query, nil
+}
+
+func formatSessionToken(session *apigen.AutocompleteSession) string {
+	if session == nil {
+		return ""
+	}
+	return session.String()
+}
+
+func buildCitySuggestion(suggestion googlemaps.CitySuggestion) apigen.CitySuggestion {
+	return apigen.CitySuggestion{CityID: suggestion.PlaceID, Name: suggestion.Name, Region: suggestion.Region}
+}
