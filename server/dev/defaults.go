@@ -1,0 +1,21 @@
+package main
+
+import (
+	"cmp"
+	"net"
+)
+
+// applyDefaults gives a local value to each unset variable that production requires.
+func applyDefaults(environment map[string]string) {
+	// config.Load reports a malformed LISTEN_ADDRESS.
+	_, port, _ := net.SplitHostPort(environment["LISTEN_ADDRESS"])
+
+	for variable, value := range map[string]string{
+		"DATABASE_URL":         "postgres:///sumac_dev",
+		"PUBLIC_URL":           "http://localhost:" + cmp.Or(port, "8080"),
+		"SIGNING_SECRET":       "signing-secret-of-the-development-server",
+		"CORS_ALLOWED_ORIGINS": "*",
+	} {
+		environment[variable] = cmp.Or(environment[variable], value)
+	}
+}

@@ -1,0 +1,55 @@
+// Command dev runs the server for development, with stand-ins in place of hosted services.
+package main
+
+import (
+	"context"
+	"flag"
+	"fmt"
+	"log/slog"
+	"os"
+	"os/signal"
+	"syscall"
+	"time"
+
+	"github.com/caarlos0/env/v11"
+
+	"sumac/internal/app"
+	"sumac/internal/config"
+)
+
+func main() {
+	placesFile := flag.String("places-file", "", "serve the places of this JSON Lines `file` instead of invented ones")
+	flag.Parse()
+	if flag.NArg() > 0 {
+		fmt.Fprintf(os.Stderr, "unexpected argument %q\n", flag.Arg(0))
+		flag.Usage()
+		os.Exit(2)
+	}
+
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	err := runServer(ctx, env.ToMap(os.Environ()), *placesFile, slog.Default())
+	stop()
+	if err != nil {
+		fmt.Fprintln(os.Stderr, "dev server:", err)
+		os.Exit(1)
+	}
+}
+
+func runServer(ctx context.Context, environment map[string]string, placesFile string, logger *slog.Logger) error {
+	applyDefaults(environment)
+	source, err := startPlaceSource(environment, placesFile)
+	if err != nil {
+		return err
+	}
+	defer source.stop()
+
+	settings, err := config.Load(environment)
+	if err != nil {
+		return err
+	}
+	if err := prepareDatabase(ctx, settings.DatabaseURL, source.id); err != nil {
+		return err
+	}
+	logger.InfoContext(ctx, "database ready", "place_source", source.id)
+	return app.Run(ctx, settings, app.Options{Logger: logger, Now: time.Now})
+}
