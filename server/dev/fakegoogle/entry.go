@@ -6,6 +6,7 @@ import (
 	"unicode"
 	"unicode/utf8"
 
+	"sumac/internal/diet"
 	"sumac/internal/textnorm"
 )
 
@@ -17,17 +18,7 @@ type Entry struct {
 	servesFood bool
 }
 
-// translationsByKeyword lets an English query find a diet stated in another language or spelling.
-var translationsByKeyword = map[string][]string{
-	"halal":        {"helal", "hallal", "حلال", "ハラル", "ハラール"},
-	"kosher":       {"casher", "cacher", "kasher", "koser", "كوشر", "コーシャ", "כשר"},
-	"vegan":        {"vegetalien", "ヴィーガン", "ビーガン", "فيغان", "فيجن"},
-	"vegetarian":   {"veggie", " veg ", "vegetarien", "vejetaryen", "ベジタリアン", "نباتي"},
-	"pescatarian":  {"pescetari", "pesketaryen", "ペスカタリアン"},
-	"gluten free":  {"gluten", "グルテンフリー", "غلوتين", "جلوتين"},
-	"dairy free":   {"sans produits laitiers", "sans lait", "sutsuz", "乳製品不使用"},
-	"alcohol free": {"sans alcool", "alkolsuz", "ノンアルコール", "كحول"},
-}
+var apostropheRemover = strings.NewReplacer("'", "", "’", "")
 
 // stopWords do not narrow a query.
 var stopWords = []string{"restaurant", "restaurants", "food", "cuisine", "options", "friendly", "and"}
@@ -36,24 +27,21 @@ var stopWords = []string{"restaurant", "restaurants", "food", "cuisine", "option
 func NewEntry(place Place) *Entry {
 	place.Types = completeTypes(place.Types)
 
-	sources := append([]string{place.Name, place.TypeLabel, place.Summary}, place.Keywords...)
+	sources := []string{place.Name, apostropheRemover.Replace(place.Name), place.TypeLabel, place.Summary}
+	sources = append(sources, place.Keywords...)
 	for _, placeType := range place.Types {
 		sources = append(sources, placeType, parentCuisineByType[placeType])
 	}
 	if place.ServesVegetarianFood != nil && *place.ServesVegetarianFood {
 		sources = append(sources, "vegetarian")
 	}
-	searchText := " " + strings.Join(splitWords(strings.Join(sources, " ")), " ")
-	for keyword, translations := range translationsByKeyword {
-		for _, translation := range translations {
-			if strings.Contains(searchText, translation) || strings.Contains(place.Name, translation) {
-				searchText += " " + keyword
-			}
-		}
+	// An English query also finds a diet that the name states in another language.
+	for _, mentioned := range diet.FindMentions(place.Name) {
+		sources = append(sources, string(mentioned))
 	}
 	return &Entry{
 		Place:      place,
-		searchText: searchText,
+		searchText: " " + strings.Join(splitWords(strings.Join(sources, " ")), " "),
 		servesFood: slices.ContainsFunc(place.Types, IsFoodType),
 	}
 }

@@ -6,6 +6,7 @@ import (
 	"strings"
 	"sync"
 	"time"
+	_ "time/tzdata" // The host may have no zone database.
 
 	"sumac/dev/fakegoogle/wire"
 )

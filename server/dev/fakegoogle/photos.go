@@ -86,5 +86,5 @@ func (s *Server) serveImage(writer http.ResponseWriter, request *http.Request) {
 		return
 	}
 	writer.Header().Set("Content-Type", "image/svg+xml")
-	_, _ = io.WriteString(writer, scene.RenderSVG(entry.PhotoIcons, entry.ID, index))
+	_, _ = io.WriteString(writer, scene.RenderSVG(entry.PhotoSeries, entry.ID, index))
 }

@@ -58,8 +58,8 @@ type Place struct {
 	// PriceLevel is 1 (inexpensive) to 4 (very expensive).
 	PriceLevel int
 	PhotoCount int
-	// PhotoIcons limits what the photos show. The default is a salad and vegetables.
-	PhotoIcons   scene.Icons
+	// PhotoSeries sets what the photos show. The default is a salad and vegetables.
+	PhotoSeries  scene.Series
 	Reviews      []Review
 	Attributions []wire.Attribution
 }

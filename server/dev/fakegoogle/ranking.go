@@ -40,7 +40,7 @@ func (s *Server) findMatches(area geo.Circle, isAccepted func(*Entry) bool) []ma
 // findNearest returns the first limit results of findMatches. It scans growing circles, so that a
 // common query reads a small part of a large catalog.
 func (s *Server) findNearest(area geo.Circle, limit int, isAccepted func(*Entry) bool) []match {
-	for radiusM := float64(initialScanRadiusM); radiusM < min(area.RadiusM, maxCircleRadiusM); radiusM *= 3 {
+	for radiusM := float64(initialScanRadiusM); radiusM < min(area.RadiusM, maxCircleRadiusM); radiusM *= 4 {
 		matches := s.findMatches(geo.Circle{Center: area.Center, RadiusM: radiusM}, isAccepted)
 		if len(matches) >= limit {
 			return matches[:limit]

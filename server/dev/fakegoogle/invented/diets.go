@@ -24,6 +24,7 @@ var dietProfiles = []struct {
 	{4, []diet.Diet{diet.Halal, diet.AlcoholFree}},
 	{2, []diet.Diet{diet.Halal, diet.Vegetarian, diet.AlcoholFree}},
 	{2, []diet.Diet{diet.Halal, diet.GlutenFree}},
+	{2, []diet.Diet{diet.Halal, diet.GlutenFree, diet.AlcoholFree}},
 	{2, []diet.Diet{diet.Halal, diet.Vegan, diet.GlutenFree}},
 	{2, []diet.Diet{diet.Halal, diet.Kosher}},
 	{3, []diet.Diet{diet.Kosher}},

@@ -62,17 +62,6 @@ func (d *draft) excludesContent(content string) bool {
 	})
 }
 
-// shuffleAllowedIcons returns, in random order, the icons that suit every diet of the place.
-func (d *draft) shuffleAllowedIcons(icons []string) []string {
-	allowed := seeded.ShuffleItems(d.random, icons)
-	for content, contentIcons := range menuFile.IconsByContent {
-		if d.excludesContent(content) {
-			allowed = slices.DeleteFunc(allowed, func(icon string) bool { return slices.Contains(contentIcons, icon) })
-		}
-	}
-	return allowed
-}
-
 // shuffleDishes returns, in random order, the names of the dishes that the place serves.
 func (d *draft) shuffleDishes() []string {
 	if d.excludesContent("meat") {

@@ -9,7 +9,6 @@ import (
 
 	"sumac/dev/fakegoogle"
 	"sumac/dev/fakegoogle/gazetteer"
-	"sumac/dev/fakegoogle/scene"
 	"sumac/dev/fakegoogle/seeded"
 	"sumac/internal/diet"
 )
@@ -25,6 +24,7 @@ var summaryFormats = []string{
 // draft is a place under construction, with the facts that keep its parts consistent.
 type draft struct {
 	place  fakegoogle.Place
+	cell   cell
 	random *rand.Rand
 	site   gazetteer.Site
 	menu   menu
@@ -41,6 +41,7 @@ func generateDraft(cell cell) *draft {
 	menu, nameIndex := menuFile.Menus[serialNumber%menuCount], serialNumber/menuCount
 	d := &draft{
 		place:    fakegoogle.Place{ID: cell.formatPlaceID(), Location: location},
+		cell:     cell,
 		random:   random,
 		site:     gazetteer.DescribeSite(location),
 		menu:     menu,
@@ -71,16 +72,10 @@ func (d *draft) describeButcher() {
 
 func (d *draft) describeRestaurant() {
 	d.diets = d.pickDiets()
-	d.place.PhotoIcons = scene.Icons{
-		Dishes:      append(d.shuffleAllowedIcons(d.menu.DishIcons), d.shuffleAllowedIcons(menuFile.SideIcons)...),
-		Ingredients: d.menu.IngredientIcons,
-	}
-	if d.drawPercent(96) {
-		d.place.PhotoCount = min(1+d.random.IntN(14), len(d.place.PhotoIcons.Dishes), 10)
-	}
+	d.addPhotos()
 
 	d.place.Types = []string{strings.ReplaceAll(strings.ToLower(d.menu.Label), " ", "_") + "_restaurant"}
-	if speciality, exists := d.menu.TypeByDishIcon[d.place.PhotoIcons.Dishes[0]]; exists {
+	if speciality, exists := d.menu.TypeByDishIcon[d.place.PhotoSeries.Dishes[0]]; exists {
 		d.place.Types = slices.Insert(d.place.Types, 0, speciality)
 	}
 	d.place.TypeLabel = d.menu.Label + " restaurant"

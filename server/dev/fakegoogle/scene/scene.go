@@ -42,15 +42,17 @@ const backdropFormat = `<svg xmlns="http://www.w3.org/2000/svg" width="%[1]d" he
 <circle r="230" transform="translate(600 636) scale(1 0.22)" fill="url(#shadow)"/>
 `
 
-// Icons names the icons that the scenes of one place may show.
-type Icons struct {
-	// Dishes are shown in order, one in each scene.
+// Series describes the scenes of one place.
+type Series struct {
+	// Dishes are icons that are shown in order, one in each scene.
 	Dishes []string
 	// Ingredients must hold at least four icons.
 	Ingredients []string
+	// GradientIndex selects the first scene's colours, of 16. Each later scene takes the next.
+	GradientIndex int
 }
 
-var defaultIcons = Icons{
+var defaultSeries = Series{
 	Dishes:      []string{"green-salad"},
 	Ingredients: []string{"leafy-green", "cucumber", "avocado", "lemon"},
 }
@@ -76,22 +78,22 @@ var loadIconBodies = sync.OnceValue(func() map[string]string {
 	return file.BodyByName
 })
 
-// RenderSVG returns the scene at index in the series that seed selects. Scenes of one series have
-// different colours. It panics on an icon that is not in icons.json.
-func RenderSVG(icons Icons, seed string, index int) string {
-	if len(icons.Dishes) == 0 {
-		icons = defaultIcons
+// RenderSVG returns the scene at index in series, with ingredients that seed arranges. It panics
+// on an icon that is not in icons.json.
+func RenderSVG(series Series, seed string, index int) string {
+	if len(series.Dishes) == 0 {
+		series = defaultSeries
 	}
-	gradient := seeded.ShuffleItems(seeded.NewRandom(seed), gradients)[index%len(gradients)]
+	gradient := gradients[(series.GradientIndex+index)%len(gradients)]
 	random := seeded.NewRandom(seed, index)
-	ingredients := seeded.ShuffleItems(random, icons.Ingredients)
+	ingredients := seeded.ShuffleItems(random, series.Ingredients)
 
 	var svg strings.Builder
 	fmt.Fprintf(&svg, backdropFormat, Width, Height, gradient.inner, gradient.outer)
 	for position, offset := range ingredientOffsets {
 		writeIcon(&svg, ingredients[position], offset.x, offset.y, 140+random.IntN(36), random.IntN(41)-20)
 	}
-	writeIcon(&svg, icons.Dishes[index%len(icons.Dishes)], 0, -4, dishSize, 0)
+	writeIcon(&svg, series.Dishes[index%len(series.Dishes)], 0, -4, dishSize, 0)
 	svg.WriteString("</svg>\n")
 	return svg.String()
 }
