@@ -1,5 +1,7 @@
 package diet
 
+import "slices"
+
 // maxUnknownWordCount is how many unknown words may precede a term's noun: "vegan jackfruit tacos".
 const maxUnknownWordCount = 2
 
@@ -18,7 +20,11 @@ func (m mention) describesPlaceOrFood() bool {
 
 // describesProduct is true for the titles "Kosher Salt" and "Bière sans gluten".
 func (m mention) describesProduct() bool {
-	return m.after.startsWith(roleProduct) || (len(m.after) == 0 && m.before.startsWith(roleProduct))
+	noun := m.after.getFirst()
+	if len(m.after) == 0 {
+		noun = m.before.getFirst()
+	}
+	return noun.hasRole(roleProduct) && !slices.Contains(businessKindProducts, noun.text)
 }
 
 // describesFollowingNoun accepts "vegan food", and refuses "vegan wines" and "vegan food market".

@@ -10,9 +10,9 @@ import (
 )
 
 var (
-	// unitPattern matches a word, else one Japanese character or symbol. Apostrophes and hyphens
-	// only separate words, but a hyphen between spaces is a symbol.
-	unitPattern = regexp.MustCompile(`[^\pP\pS\pZ\p{Han}\p{Hiragana}\p{Katakana}ー]+| [-–] |[^ '–-]`)
+	// unitPattern matches a number or a word, else one Japanese character or symbol. Apostrophes
+	// and hyphens only separate words, but a hyphen between spaces is a symbol.
+	unitPattern = regexp.MustCompile(`\pN+|[^\pN\pP\pS\pZ\p{Han}\p{Hiragana}\p{Katakana}ー]+| [-–] |[^ '–-]`)
 	// arabicCliticPattern matches a word with "and" (group 1) or the definite article attached.
 	arabicCliticPattern = regexp.MustCompile(`^(?:(و)|بال|ال|لل)(..+)$`)
 )

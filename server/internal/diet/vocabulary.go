@@ -49,7 +49,7 @@ var vocabularies = []vocabulary{english, french, turkish, japanese, arabic}
 
 // symbolRoles lists the symbols that are not roleSeparator.
 var symbolRoles = map[string]role{
-	".": roleSentenceEnd, "!": roleSentenceEnd, ";": roleSentenceEnd, "。": roleSentenceEnd, "؛": roleSentenceEnd,
+	".": roleSentenceEnd, "!": roleSentenceEnd, "。": roleSentenceEnd,
 	"?": roleQuestionEnd, "؟": roleQuestionEnd,
 	"&": roleConjunction, "+": roleConjunction, "/": roleConjunction, "・": roleConjunction,
 	"%": roleModifier,

@@ -46,7 +46,12 @@ func (s Schedule) ComputeAvailability(now time.Time) Availability {
 		if opening.end < wallNow.truncateToDay() || opening.start >= validUntil {
 			continue
 		}
-		availability.appendInterval(Interval{opening.start.toInstant(location), opening.end.toInstant(location)}, now)
+		// Wall time repeats when clocks go back, so today's openings are compared as instants.
+		interval := Interval{opening.start.toInstant(location), opening.end.toInstant(location)}
+		if !interval.End.After(now) {
+			continue
+		}
+		availability.appendInterval(interval)
 		if opening.isTruncated {
 			availability.IsAlwaysOpen = opening.start <= wallNow && opening.end-opening.start > day
 			if !availability.IsAlwaysOpen {
@@ -82,10 +87,10 @@ func (s Schedule) expandPeriods(now wallTime, location *time.Location) (spans []
 	return spans, validUntil
 }
 
-// appendInterval adds next unless it is over at now. A skipped daylight-saving hour can leave next
-// empty, or adjacent to the previous interval.
-func (a *Availability) appendInterval(next Interval, now time.Time) {
-	if !next.End.After(now) || !next.End.After(next.Start) {
+// appendInterval adds next, which a skipped daylight-saving hour can leave empty, or adjacent to the
+// previous interval.
+func (a *Availability) appendInterval(next Interval) {
+	if !next.End.After(next.Start) {
 		return
 	}
 	if lastIndex := len(a.OpenIntervals) - 1; lastIndex >= 0 && a.OpenIntervals[lastIndex].End.Equal(next.Start) {

@@ -18,7 +18,7 @@ const (
 var variantReplacer = strings.NewReplacer(
 	"ı", "i", "ß", "ss", "æ", "ae", "œ", "oe", "ø", "o", "ł", "l", "đ", "d", "ς", "σ",
 	"ٱ", "ا", "ى", "ي", "ی", "ي", "ک", "ك", "ة", "ه",
-	"‘", "'", "’", "'", "ʼ", "'", "‐", "-",
+	"‘", "'", "’", "'", "ʼ", "'", "`", "'", "‐", "-",
 )
 
 // Fold returns text in lower case and standard width, without accents, Arabic diacritics or
