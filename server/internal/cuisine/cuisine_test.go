@@ -5,6 +5,8 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"pgregory.net/rapid"
+
+	"sumac/internal/propertytest"
 )
 
 func TestListAllHas23CuisinesWithoutOther(t *testing.T) {
@@ -29,7 +31,7 @@ func TestPlaceWithoutCuisineTypeIsOther(t *testing.T) {
 }
 
 func TestPrimaryTypeTakesPrecedenceOverTypes(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.CheckProperty(t, func(t *rapid.T) {
 		expected := rapid.SampledFrom(ListAll()).Draw(t, "expected")
 		primaryType := rapid.SampledFrom(expected.GoogleTypes()).Draw(t, "primaryType")
 		types := rapid.SampledFrom(ListAll()).Draw(t, "secondary").GoogleTypes()

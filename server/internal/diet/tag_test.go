@@ -5,6 +5,8 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"pgregory.net/rapid"
+
+	"sumac/internal/propertytest"
 )
 
 type votesByDiet = map[Diet]VoteCounts
@@ -68,7 +70,7 @@ func TestRejectionNeverAddsMatch(t *testing.T) {
 	voteCounts := rapid.Custom(func(t *rapid.T) VoteCounts {
 		return VoteCounts{rapid.IntRange(0, 7).Draw(t, "confirmCount"), rapid.IntRange(0, 7).Draw(t, "rejectCount")}
 	})
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.CheckProperty(t, func(t *rapid.T) {
 		stated := rapid.SliceOf(diets).Draw(t, "stated")
 		votes := rapid.MapOf(diets, voteCounts).Draw(t, "votes")
 		matchesBefore := ListMatches(BuildTags(stated, votes))

@@ -8,6 +8,8 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"pgregory.net/rapid"
+
+	"sumac/internal/propertytest"
 )
 
 func samplePhrases() *rapid.Generator[string] {
@@ -37,7 +39,7 @@ func drawAdjectiveList(t *rapid.T) (text string, diets []Diet) {
 
 func TestStatementCoversEveryListItem(t *testing.T) {
 	templates := []string{"Cafe with %s options.", "Serves %s dishes.", "The menu is %s.", "A %s bakery"}
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.CheckProperty(t, func(t *rapid.T) {
 		list, diets := drawAdjectiveList(t)
 		summary := fmt.Sprintf(rapid.SampledFrom(templates).Draw(t, "template"), list)
 		assert.ElementsMatch(t, diets, detectInSummary(summary), summary)
@@ -49,7 +51,7 @@ func TestCancellationCoversEveryListItem(t *testing.T) {
 		"Cafe with no %s options.", "%s dishes are not available.", "Formerly a %s deli.", "%s-style deli",
 		"Bar with %s wines.", "Pas de plats %s.", "%s yemek yok.", "%sメニューはありません。", "مطعم غير %s",
 	}
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.CheckProperty(t, func(t *rapid.T) {
 		list, _ := drawAdjectiveList(t)
 		text := fmt.Sprintf(rapid.SampledFrom(templates).Draw(t, "template"), list)
 		assert.Empty(t, DetectSignals(Evidence{Name: text, Summary: text}), text)
@@ -57,14 +59,14 @@ func TestCancellationCoversEveryListItem(t *testing.T) {
 }
 
 func TestEveryStatedDietIsAlsoMentioned(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.CheckProperty(t, func(t *rapid.T) {
 		text := drawText(t) + " " + rapid.String().Draw(t, "suffix")
 		assert.Subset(t, FindMentions(text), DetectSignals(Evidence{Name: text, Summary: text}), text)
 	})
 }
 
 func TestCaseAndSpacingDoNotChangeSignals(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.CheckProperty(t, func(t *rapid.T) {
 		text := drawText(t)
 		retyped := strings.ToUpper(strings.ReplaceAll(text, " ", " \u00a0"))
 		assert.Equal(t, detectInName(text), detectInName(retyped), text)

@@ -6,6 +6,8 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"pgregory.net/rapid"
+
+	"sumac/internal/propertytest"
 )
 
 const metresPerDegree = EarthRadiusM * math.Pi / 180
@@ -65,14 +67,14 @@ func TestCircleContainsPointsUpToItsBoundary(t *testing.T) {
 }
 
 func TestDistanceIsSymmetric(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.CheckProperty(t, func(t *rapid.T) {
 		from, to := drawPoint(t), drawPoint(t)
 		assert.InDelta(t, from.DistanceTo(to), to.DistanceTo(from), 0.5)
 	})
 }
 
 func TestTranslateMovesByGivenDistance(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.CheckProperty(t, func(t *rapid.T) {
 		from := drawPoint(t)
 		distanceM := rapid.Float64Range(0, 10_000_000).Draw(t, "distanceM")
 		to := from.Translate(rapid.Float64Range(0, 360).Draw(t, "bearingDegrees"), distanceM)

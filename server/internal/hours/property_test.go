@@ -8,6 +8,8 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"pgregory.net/rapid"
+
+	"sumac/internal/propertytest"
 )
 
 var (
@@ -45,7 +47,7 @@ func TestIsOpenAtAgreesWithMinuteOfWeek(t *testing.T) {
 	countMinutes := func(from, to Point) int {
 		return (((to.Day-from.Day)*24+to.Hour-from.Hour)*60 + to.Minute - from.Minute + minutesPerWeek) % minutesPerWeek
 	}
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.CheckProperty(t, func(t *rapid.T) {
 		schedule, now := drawSchedule(t, fixedOffsetZones)
 		reading := Point{Day: int(now.Weekday()), Hour: now.Hour(), Minute: now.Minute()}
 
@@ -59,7 +61,7 @@ func TestIsOpenAtAgreesWithMinuteOfWeek(t *testing.T) {
 }
 
 func TestIntervalsAreSortedDisjointAndNotEmpty(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.CheckProperty(t, func(t *rapid.T) {
 		schedule, now := drawSchedule(t, daylightSavingZones)
 
 		var previousEnd time.Time
@@ -72,7 +74,7 @@ func TestIntervalsAreSortedDisjointAndNotEmpty(t *testing.T) {
 }
 
 func TestEveryIntervalEndsAtRealClosingTimeUnlessAlwaysOpen(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.CheckProperty(t, func(t *rapid.T) {
 		schedule, now := drawSchedule(t, daylightSavingZones)
 
 		availability := schedule.ComputeAvailability(now)
@@ -84,7 +86,7 @@ func TestEveryIntervalEndsAtRealClosingTimeUnlessAlwaysOpen(t *testing.T) {
 }
 
 func TestCachedIntervalsStayCorrectWhileValid(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.CheckProperty(t, func(t *rapid.T) {
 		schedule, now := drawSchedule(t, daylightSavingZones)
 		cached := schedule.ComputeAvailability(now)
 		validMinutes := int(cached.ValidUntil.Sub(now).Minutes())

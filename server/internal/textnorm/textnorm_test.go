@@ -7,6 +7,8 @@ import (
 	"github.com/stretchr/testify/assert"
 	"golang.org/x/text/unicode/norm"
 	"pgregory.net/rapid"
+
+	"sumac/internal/propertytest"
 )
 
 var multilingualText = rapid.StringOf(rapid.RuneFrom([]rune(" \t-'\u0301\u3099"),
@@ -39,14 +41,14 @@ func TestFold(t *testing.T) {
 }
 
 func TestFoldIsIdempotent(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.CheckProperty(t, func(t *rapid.T) {
 		folded := Fold(multilingualText.Draw(t, "text"))
 		assert.Equal(t, folded, Fold(folded))
 	})
 }
 
 func TestFoldIgnoresUnicodeComposition(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.CheckProperty(t, func(t *rapid.T) {
 		text := multilingualText.Draw(t, "text")
 		assert.Equal(t, Fold(norm.NFC.String(text)), Fold(norm.NFD.String(text)))
 	})

@@ -5,6 +5,8 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"pgregory.net/rapid"
+
+	"sumac/internal/propertytest"
 )
 
 func TestFreeLimits(t *testing.T) {
@@ -45,7 +47,7 @@ func TestTruncateItemsKeepsFirstItems(t *testing.T) {
 }
 
 func TestTruncateItemsAccountsForEveryItem(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.CheckProperty(t, func(t *rapid.T) {
 		items := rapid.SliceOf(rapid.Int()).Draw(t, "items")
 		limit := rapid.IntRange(0, 10).Draw(t, "limit")
 
