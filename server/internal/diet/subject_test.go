@@ -67,6 +67,8 @@ func TestSummaryAboutAnotherPlaceOrPersonGivesNoSignal(t *testing.T) {
 		"Steakhouse from the team behind a vegan cafe.",
 		"Halal meat only at our other location.",
 		"Steakhouse run by a vegetarian.",
+		"Steakhouse where vegetarian diners go hungry.",
+		"Steakhouse sharing a building with a vegan cafe.",
 		"Grill whose chef is vegan.",
 		"Bistro hosting vegan cooking classes.",
 		"Bar à côté d'une boucherie halal.",
