@@ -46,14 +46,17 @@ func TestLoadReportsEveryBadVariableAtOnce(t *testing.T) {
 
 func TestLoadNamesTheVariableAndItsValue(t *testing.T) {
 	for variable, value := range map[string]string{
-		"DATABASE_MAX_CONNECTIONS": "0",
-		"LISTEN_ADDRESS":           "8080",
-		"PUBLIC_URL":               "https://sumac.example/api",
-		"RATE_LIMIT_PER_MINUTE":    "-1",
-		"TRUSTED_PROXIES":          "10.0.0.0/8,proxy",
-		"CORS_ALLOWED_ORIGINS":     "sumac.example",
-		"GOOGLE_MAPS_BASE_URL":     "localhost:9000",
-		"PLACE_FRESHNESS":          "1 day",
+		"DATABASE_MAX_CONNECTIONS":  "0",
+		"LISTEN_ADDRESS":            "8080",
+		"PUBLIC_URL":                "https://sumac.example/api",
+		"RATE_LIMIT_PER_MINUTE":     "-1",
+		"TRUSTED_PROXIES":           "10.0.0.0/8,proxy",
+		"CORS_ALLOWED_ORIGINS":      "sumac.example",
+		"GOOGLE_MAPS_BASE_URL":      "localhost:9000",
+		"PLACE_FRESHNESS":           "1 day",
+		"APPLE_TEAM_ID":             "team",
+		"ANDROID_CERT_FINGERPRINTS": "AB:CD",
+		"APP_STORE_URL":             "store.example",
 	} {
 		t.Run(variable, func(t *testing.T) {
 			_, err := loadWith(map[string]string{variable: value})

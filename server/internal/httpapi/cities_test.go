@@ -76,7 +76,7 @@ func TestCityQueryHasTwoToEightyCharactersAfterTrimming(t *testing.T) {
 
 	for text, expectedStatus := range map[string]int{
 		"":                                  http.StatusBadRequest,
-		" a ":                               http.StatusBadRequest,
+		"  a  ":                             http.StatusBadRequest,
 		"東":                                 http.StatusBadRequest,
 		"東京":                                http.StatusOK,
 		strings.Repeat("東", 30):             http.StatusOK,
