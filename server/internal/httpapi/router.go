@@ -84,7 +84,8 @@ func NewRouter(settings config.Config, dependencies Dependencies) (*gin.Engine, 
 
 // registerOperations replaces every generated error handler, since each has its own body format.
 func registerOperations(router gin.IRouter, operations apigen.StrictServerInterface) {
-	server := apigen.NewStrictHandlerWithOptions(operations, nil, apigen.StrictGinServerOptions{
+	middlewares := []apigen.StrictMiddlewareFunc{copyContext}
+	server := apigen.NewStrictHandlerWithOptions(operations, middlewares, apigen.StrictGinServerOptions{
 		RequestErrorHandlerFunc:  abortWithInvalidRequest,
 		HandlerErrorFunc:         abortWithError,
 		ResponseErrorHandlerFunc: abortWithError,
@@ -92,6 +93,12 @@ func registerOperations(router gin.IRouter, operations apigen.StrictServerInterf
 	apigen.RegisterHandlersWithOptions(router, server, apigen.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { abortWithInvalidRequest(c, err) },
 	})
+}
+
+// copyContext gives an operation its own context. Gin reuses the original for a later request,
+// while goroutines of database/sql and net/http can still be reading it.
+func copyContext(next apigen.StrictHandlerFunc, _ string) apigen.StrictHandlerFunc {
+	return func(c *gin.Context, request any) (any, error) { return next(c.Copy(), request) }
 }
 
 func newCORS(allowedOrigins []string) gin.HandlerFunc {
