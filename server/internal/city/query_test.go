@@ -8,10 +8,11 @@ import (
 	"pgregory.net/rapid"
 
 	"sumac/internal/city"
+	"sumac/internal/propertytest"
 )
 
 func TestParseQueryIgnoresPaddingAndUnicodeComposition(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.CheckProperty(t, func(t *rapid.T) {
 		name := rapid.StringMatching(`[a-zA-Zãéİ東京]{2,80}`).Draw(t, "name")
 		padding := rapid.StringMatching("[ \t\n\u00a0\u3000]{0,3}").Draw(t, "padding")
 
