@@ -32,9 +32,14 @@ type fetchRequest struct {
 
 // newFetchRequest rounds point to three decimals, because it can be a user's position.
 func newFetchRequest(query providerQuery, point geo.Point) fetchRequest {
-	const scale = 1000
-	center := geo.Point{Lat: math.Round(point.Lat*scale) / scale, Lng: math.Round(point.Lng*scale) / scale}
+	center := geo.Point{Lat: roundCoordinate(point.Lat), Lng: roundCoordinate(point.Lng)}
 	return fetchRequest{key: fmt.Sprint(query.key, center), query: query, center: center}
+}
+
+// roundCoordinate goes through int to avoid negative zero, which would give a different key.
+func roundCoordinate(degrees float64) float64 {
+	const scale = 1000
+	return float64(int(math.Round(degrees*scale))) / scale
 }
 
 // runFetches runs requests concurrently, and waits until all return or ctx ends. One failure does
