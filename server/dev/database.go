@@ -37,23 +37,43 @@ func prepareDatabase(ctx context.Context, databaseURL, sourceID string) error {
 }
 
 func connectOrCreate(ctx context.Context, databaseURL string) (*pgx.Conn, error) {
-	target, err := pgx.ParseConfig(databaseURL)
+	target, err := parseDatabaseURL(databaseURL)
 	if err != nil {
 		return nil, err
 	}
-	target.ConnectTimeout = cmp.Or(target.ConnectTimeout, connectTimeout)
 
 	connection, err := pgx.ConnectConfig(ctx, target)
 	if refusal, ok := errors.AsType[*pgconn.PgError](err); !ok || refusal.Code != sqlStateMissingDatabase {
 		return connection, err
 	}
-	if err := createDatabase(ctx, target); err != nil {
+	if err := execDatabaseCommand(ctx, target, "create database"); err != nil {
 		return nil, fmt.Errorf("create database %q: %w", target.Database, err)
 	}
 	return pgx.ConnectConfig(ctx, target)
 }
 
-func createDatabase(ctx context.Context, target *pgx.ConnConfig) error {
+func dropDatabase(ctx context.Context, databaseURL string) error {
+	target, err := parseDatabaseURL(databaseURL)
+	if err != nil {
+		return err
+	}
+	if err := execDatabaseCommand(ctx, target, "drop database if exists"); err != nil {
+		return explainConnectionError(err)
+	}
+	return nil
+}
+
+func parseDatabaseURL(databaseURL string) (*pgx.ConnConfig, error) {
+	target, err := pgx.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, err
+	}
+	target.ConnectTimeout = cmp.Or(target.ConnectTimeout, connectTimeout)
+	return target, nil
+}
+
+// execDatabaseCommand runs command on the database of target, from the maintenance database.
+func execDatabaseCommand(ctx context.Context, target *pgx.ConnConfig, command string) error {
 	maintenance := target.Copy()
 	maintenance.Database = "postgres"
 	connection, err := pgx.ConnectConfig(ctx, maintenance)
@@ -62,7 +82,7 @@ func createDatabase(ctx context.Context, target *pgx.ConnConfig) error {
 	}
 	defer connection.Close(ctx)
 
-	_, err = connection.Exec(ctx, "create database "+pgx.Identifier{target.Database}.Sanitize())
+	_, err = connection.Exec(ctx, command+" "+pgx.Identifier{target.Database}.Sanitize())
 	return err
 }
 

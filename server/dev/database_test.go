@@ -2,6 +2,7 @@ package main
 
 import (
 	"crypto/rand"
+	"errors"
 	"log/slog"
 	"strings"
 	"testing"
@@ -44,13 +45,32 @@ func TestRestartingOnTheSamePlaceSourceKeepsCachedPlaces(t *testing.T) {
 	assert.Equal(t, "Maison Zaatar", searchAfterRestart(t, "invented", "invented"))
 }
 
-func TestPrepareDatabaseCreatesAndMigratesAMissingDatabase(t *testing.T) {
-	t.Parallel()
+func buildMissingDatabaseURL(t *testing.T) string {
+	t.Helper()
 	existingURL := databasetest.CreateEmpty(t)
 	existing := databasetest.OpenURL(t, existingURL)
 	name := "sumac_test_" + strings.ToLower(rand.Text())
 	t.Cleanup(func() { assert.NoError(t, existing.Exec("drop database "+name+" with (force)").Error) })
-	missingURL := existingURL + "&dbname=" + name
+	return existingURL + "&dbname=" + name
+}
+
+func TestDropDatabaseDiscardsItsTables(t *testing.T) {
+	t.Parallel()
+	databaseURL := buildMissingDatabaseURL(t)
+	connection, err := connectOrCreate(t.Context(), databaseURL)
+	require.NoError(t, err)
+	_, err = connection.Exec(t.Context(), "create table obsolete ()")
+	require.NoError(t, errors.Join(err, connection.Close(t.Context())))
+
+	require.NoError(t, dropDatabase(t.Context(), databaseURL))
+
+	require.NoError(t, prepareDatabase(t.Context(), databaseURL, "invented"))
+	assert.False(t, databasetest.OpenURL(t, databaseURL).Migrator().HasTable("obsolete"))
+}
+
+func TestPrepareDatabaseCreatesAndMigratesAMissingDatabase(t *testing.T) {
+	t.Parallel()
+	missingURL := buildMissingDatabaseURL(t)
 
 	require.NoError(t, prepareDatabase(t.Context(), missingURL, "invented"))
 
@@ -61,7 +81,7 @@ func TestStartupSaysWhenPostgreSQLIsUnreachable(t *testing.T) {
 	t.Parallel()
 	environment := map[string]string{"DATABASE_URL": "postgres:///sumac?host=" + t.TempDir()}
 
-	err := runServer(t.Context(), environment, "", slog.New(slog.DiscardHandler))
+	err := runServer(t.Context(), environment, flags{}, slog.New(slog.DiscardHandler))
 
 	assert.ErrorContains(t, err, "PostgreSQL is unreachable")
 }

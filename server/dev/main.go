@@ -17,8 +17,15 @@ import (
 	"sumac/internal/config"
 )
 
+type flags struct {
+	placesFile  string
+	shouldReset bool
+}
+
 func main() {
-	placesFile := flag.String("places-file", "", "serve the places of this JSON Lines `file` instead of invented ones")
+	var options flags
+	flag.BoolVar(&options.shouldReset, "reset", false, "drop the database of DATABASE_URL and start with an empty one")
+	flag.StringVar(&options.placesFile, "places-file", "", "serve the places of this JSON Lines `file` instead of invented ones")
 	flag.Parse()
 	if flag.NArg() > 0 {
 		fmt.Fprintf(os.Stderr, "unexpected argument %q\n", flag.Arg(0))
@@ -27,7 +34,7 @@ func main() {
 	}
 
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
-	err := runServer(ctx, env.ToMap(os.Environ()), *placesFile, slog.Default())
+	err := runServer(ctx, env.ToMap(os.Environ()), options, slog.New(slog.NewTextHandler(os.Stdout, nil)))
 	stop()
 	if err != nil {
 		fmt.Fprintln(os.Stderr, "dev server:", err)
@@ -35,9 +42,9 @@ func main() {
 	}
 }
 
-func runServer(ctx context.Context, environment map[string]string, placesFile string, logger *slog.Logger) error {
+func runServer(ctx context.Context, environment map[string]string, options flags, logger *slog.Logger) error {
 	applyDefaults(environment)
-	source, err := startPlaceSource(environment, placesFile)
+	source, err := startPlaceSource(environment, options.placesFile)
 	if err != nil {
 		return err
 	}
@@ -46,6 +53,11 @@ func runServer(ctx context.Context, environment map[string]string, placesFile st
 	settings, err := config.Load(environment)
 	if err != nil {
 		return err
+	}
+	if options.shouldReset {
+		if err := dropDatabase(ctx, settings.DatabaseURL); err != nil {
+			return err
+		}
 	}
 	if err := prepareDatabase(ctx, settings.DatabaseURL, source.id); err != nil {
 		return err
