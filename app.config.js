@@ -1,0 +1,19 @@
+const { env } = require('node:process');
+
+const RELEASE_PROFILES = ['preview', 'production'];
+
+/** Returns the environment variable `name`, which a release build cannot do without. */
+function readReleaseSetting(name) {
+  const profile = env.EAS_BUILD_PROFILE;
+  const value = env[name];
+  if (!value && RELEASE_PROFILES.includes(profile)) {
+    throw new Error(`${name} is not set, and the ${profile} profile requires it`);
+  }
+  return value;
+}
+
+/** Adds the settings that come from the environment to app.json. See .env.example. */
+module.exports = ({ config }) => ({
+  ...config,
+  extra: { ...config.extra, serverUrl: readReleaseSetting('SERVER_URL') },
+});
