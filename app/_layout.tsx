@@ -1,0 +1,46 @@
+import '@/lib/i18n';
+
+import { ThemeProvider } from '@react-navigation/native';
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { BackgroundTasks } from '@/lib/components/app/BackgroundTasks';
+import { SHEET_ROUTE_OPTIONS, ToastHost } from '@/lib/components/ui';
+import { useAppReady } from '@/lib/hooks/useAppReady';
+import { QueryProvider } from '@/lib/queries/QueryProvider';
+import { useNavigationTheme } from '@/lib/theme/useNavigationTheme';
+
+export { CrashScreen as ErrorBoundary } from '@/lib/components/app/CrashScreen';
+
+/** Puts the tabs beneath a screen that a link opens. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout() {
+  return (
+    <GestureHandlerRootView>
+      <ThemeProvider value={useNavigationTheme()}>
+        <QueryProvider>
+          <StatusBar style="auto" />
+          <RootStack />
+        </QueryProvider>
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function RootStack() {
+  if (!useAppReady()) return null;
+
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
+        <Stack.Screen name="onboarding" options={{ animation: 'none' }} />
+        <Stack.Screen name="cuisine" options={SHEET_ROUTE_OPTIONS} />
+      </Stack>
+      <BackgroundTasks />
+      <ToastHost />
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { Image } from 'expo-image';
+import { Redirect } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import type { Diet } from '@/lib/api/schema';
+import { DietGrid } from '@/lib/components/diets/DietGrid';
+import { Button, GlowBackground, GradientTile, Screen, Text } from '@/lib/components/ui';
+import { useIsCompactScreen } from '@/lib/hooks/useIsCompactScreen';
+import { useServices } from '@/lib/services/services';
+import { requestLocation } from '@/lib/stores/locationStore';
+import { completeOnboarding, useOnboardingStore } from '@/lib/stores/onboardingStore';
+import { updatePreferences } from '@/lib/stores/preferencesStore';
+
+export default function OnboardingScreen() {
+  const { t } = useTranslation();
+  const { location } = useServices();
+  const isComplete = useOnboardingStore((state) => state.isComplete);
+  const [diets, setDiets] = useState<Diet[]>([]);
+  const isCompact = useIsCompactScreen();
+  if (isComplete) return <Redirect href="/" />;
+
+  function handleContinue() {
+    if (diets.length > 0) updatePreferences({ diets });
+    void requestLocation(location);
+    completeOnboarding();
+  }
+
+  return (
+    <Screen background={<GlowBackground />}>
+      <ScrollView contentContainerClassName="px-gutter pb-4">
+        {!isCompact && (
+          <View className="mt-9">
+            <GradientTile>
+              <Image
+                source={require('@/assets/images/mark.svg')}
+                style={{ width: 46, height: 46 }}
+              />
+            </GradientTile>
+          </View>
+        )}
+        <Text role="heading" variant={isCompact ? 'title' : 'display'} className="mt-5">
+          {t('onboarding.title')}
+        </Text>
+        <Text color="muted" className="mb-5 mt-2">
+          {t('onboarding.message')}
+        </Text>
+        <DietGrid diets={diets} onChange={setDiets} />
+      </ScrollView>
+      <View className="gap-3 px-gutter py-3">
+        <Text variant="caption" color="muted" className="text-center">
+          {t('onboarding.locationNotice')}
+        </Text>
+        <Button label={t('onboarding.continue')} onPress={handleContinue} />
+      </View>
+    </Screen>
+  );
+}

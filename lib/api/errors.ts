@@ -1,0 +1,16 @@
+import { HttpStatusCode, isAxiosError } from 'axios';
+
+import type { Error as ErrorBody, ErrorCode } from './schema';
+
+/** Returns the server's error code, or undefined when `error` is not a response of the API. */
+export function getErrorCode(error: unknown): ErrorCode | undefined {
+  return isAxiosError<ErrorBody | undefined>(error) ? error.response?.data?.code : undefined;
+}
+
+/** Reports whether the request timed out, got no response, or found the service unavailable. */
+export function isUnreachableError(error: unknown): boolean {
+  return (
+    isAxiosError(error) &&
+    (!error.response || error.response.status === HttpStatusCode.ServiceUnavailable)
+  );
+}

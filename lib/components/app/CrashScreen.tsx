@@ -1,0 +1,28 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Button, EmptyState, Screen } from '@/lib/components/ui';
+import { clearQueryCache } from '@/lib/queries/queryClient';
+
+export function CrashScreen({ retry }: ErrorBoundaryProps) {
+  const { t } = useTranslation();
+
+  async function handleRetry() {
+    // A cached response may have caused the error, and would cause it again.
+    await clearQueryCache();
+    await retry();
+  }
+
+  return (
+    <Screen>
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="danger"
+        title={t('common.crash.title')}
+        message={t('common.crash.message')}
+      >
+        <Button label={t('common.retry')} icon="refresh" onPress={handleRetry} />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Button } from '@/lib/components/ui';
+import { useIsOnline } from '@/lib/hooks/useIsOnline';
+import { useNow } from '@/lib/hooks/useNow';
+import type { PlaceSearch } from '@/lib/hooks/usePlaceSearch';
+import { formatAge, formatDietList } from '@/lib/i18n/format';
+
+import { getAreaName } from './AreaButton';
+
+const MARGIN_CLASSES = 'mx-gutter my-1';
+
+/** Says why the results on screen may be old or incomplete. */
+export function SearchBanner({ state: { status, search }, isFetching, refresh }: PlaceSearch) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const now = useNow();
+
+  const renderRefreshButton = (label: string) => (
+    <Button
+      variant="text"
+      size="medium"
+      label={label}
+      isLoading={isFetching}
+      className="-mx-2 max-w-[45%]"
+      onPress={refresh}
+    />
+  );
+
+  if (status === 'cached') {
+    return (
+      <Banner
+        icon="wifi-off"
+        title={isOnline ? t('explore.cached.unreachableTitle') : t('common.offline')}
+        message={t('explore.cached.message', {
+          area: getAreaName(search.area, t),
+          diets: formatDietList(search.filter.diets) || t('explore.cached.anyDiet'),
+          age: formatAge(search.completedAt, now),
+        })}
+        action={isOnline && renderRefreshButton(t('common.retry'))}
+        className={MARGIN_CLASSES}
+      />
+    );
+  }
+
+  if (search?.isStale) {
+    return (
+      <Banner
+        icon="history"
+        title={t('explore.stale.title')}
+        message={t('explore.stale.message')}
+        action={renderRefreshButton(t('common.retry'))}
+        className={MARGIN_CLASSES}
+      />
+    );
+  }
+
+  if (search?.isPartial) {
+    return (
+      <Banner
+        icon="magnify"
+        tone="accent"
+        title={t('explore.partial.message')}
+        action={renderRefreshButton(t('explore.partial.action'))}
+        className={MARGIN_CLASSES}
+      />
+    );
+  }
+
+  return null;
+}

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { DietTag } from '@/lib/api/schema';
+import { Badge } from '@/lib/components/ui';
+import { formatDietList } from '@/lib/i18n/format';
+import { useActiveDiets } from '@/lib/stores/exploreStore';
+import { DIET_ICONS } from '@/lib/theme/icons';
+import { moveToFront } from '@/lib/utils/arrays';
+
+interface DietBadgesProps {
+  tags: DietTag[];
+  /** Includes the badge that counts the rest. The diets being searched for always show. */
+  maxCount?: number;
+}
+
+/** The diets that a place matches, with the ones being searched for first. */
+export function DietBadges({ tags, maxCount = 3 }: DietBadgesProps) {
+  const { t } = useTranslation();
+  const activeDiets = useActiveDiets();
+  const isActive = (tag: DietTag) => activeDiets.includes(tag.diet);
+  const matchingTags = moveToFront(
+    tags.filter((tag) => tag.isMatch),
+    isActive,
+  );
+  if (matchingTags.length === 0) return null;
+
+  const fittingCount = matchingTags.length > maxCount ? maxCount - 1 : maxCount;
+  const visibleCount = Math.max(fittingCount, matchingTags.filter(isActive).length);
+  const hiddenDiets = matchingTags.slice(visibleCount).map((tag) => tag.diet);
+
+  return (
+    <View className="mt-1 flex-row flex-wrap gap-1.5">
+      {matchingTags.slice(0, visibleCount).map((tag) => (
+        <DietBadge key={tag.diet} tag={tag} />
+      ))}
+      {hiddenDiets.length > 0 && (
+        <Badge
+          label={t('place.hiddenDiets', { dietCount: hiddenDiets.length })}
+          spokenLabel={formatDietList(hiddenDiets)}
+        />
+      )}
+    </View>
+  );
+}
+
+function DietBadge({ tag }: { tag: DietTag }) {
+  const { t } = useTranslation();
+  const label = t(`diets.${tag.diet}`);
+  if (tag.state !== 'verified') return <Badge label={label} icon={DIET_ICONS[tag.diet]} />;
+
+  return (
+    <Badge
+      label={label}
+      spokenLabel={t('place.spokenVerifiedTag', { diet: label })}
+      icon="check-decagram"
+      tone="success"
+    />
+  );
+}

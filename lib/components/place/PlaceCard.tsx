@@ -1,0 +1,57 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { NearbyPlace } from '@/lib/api/schema';
+import { Card, SkeletonBlock, Text } from '@/lib/components/ui';
+import { formatDistance } from '@/lib/i18n/format';
+import { usePreferencesStore } from '@/lib/stores/preferencesStore';
+import { FACT_SEPARATOR } from '@/lib/utils/text';
+
+import { DietBadges } from './DietBadges';
+import { GoogleRating } from './GoogleRating';
+import { OpenStatusText } from './OpenStatusText';
+import { PlacePhoto } from './PlacePhoto';
+
+export const PlaceCard = memo(function PlaceCard({ place }: { place: NearbyPlace }) {
+  const { t } = useTranslation();
+  const units = usePreferencesStore((state) => state.units);
+
+  return (
+    <Card testID="place-card">
+      <PlacePhoto cuisine={place.cuisine} url={place.photoUrl} className="aspect-[49/20] w-full" />
+      <View className="gap-1 px-3.5 pb-3.5 pt-3">
+        <View className="flex-row items-center gap-3">
+          <Text variant="subheading" numberOfLines={2} className="flex-1" testID="place-name">
+            {place.name}
+          </Text>
+          <GoogleRating place={place} />
+        </View>
+        <Text variant="small" color="muted">
+          {t(`cuisines.${place.cuisine}`)}
+          {FACT_SEPARATOR}
+          {formatDistance(place.distanceM, units)}
+          {FACT_SEPARATOR}
+          <OpenStatusText hours={place} />
+        </Text>
+        <DietBadges tags={place.dietTags} />
+      </View>
+    </Card>
+  );
+});
+
+export function PlaceCardSkeleton() {
+  return (
+    <Card>
+      <SkeletonBlock className="aspect-[49/20] w-full" />
+      <View className="gap-2.5 p-3.5">
+        <SkeletonBlock className="h-5 w-1/2 rounded-md" />
+        <SkeletonBlock className="h-3.5 w-3/4 rounded-md" />
+        <View className="flex-row gap-1.5">
+          <SkeletonBlock className="h-6 w-20 rounded-lg" />
+          <SkeletonBlock className="h-6 w-24 rounded-lg" />
+        </View>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { BackButton } from './BackButton';
+import { Text } from './Text';
+
+interface NavigationBarProps {
+  title: string;
+  action?: ReactNode;
+}
+
+export function NavigationBar({ title, action }: NavigationBarProps) {
+  return (
+    <View className="min-h-14 flex-row items-center px-2">
+      <BackButton />
+      <Text role="heading" variant="subheading" numberOfLines={2} className="flex-1 text-center">
+        {title}
+      </Text>
+      <View className="min-w-11">{action}</View>
+    </View>
+  );
+}

@@ -1,0 +1,68 @@
+import { clsx } from 'clsx';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
+import type { IconName } from '@/lib/theme/icons';
+import { useColors } from '@/lib/theme/useColors';
+
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { MAX_FONT_SCALE, Text } from './Text';
+
+interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur' | 'className'> {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  icon?: IconName;
+  error?: string;
+}
+
+export function TextField({ label, icon, error, ...props }: TextFieldProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  const validBorder = isFocused ? 'border-accent' : 'border-outline';
+  useAnnouncement(error);
+
+  return (
+    <View className="gap-1.5">
+      <Text aria-hidden variant="smallStrong" color="muted">
+        {label}
+      </Text>
+      <View
+        className={clsx(
+          'flex-row items-center gap-2.5 rounded-[14px] border bg-card px-3.5',
+          error ? 'border-danger' : validBorder,
+        )}
+      >
+        {icon && <Icon name={icon} color="muted" />}
+        <TextInput
+          aria-label={label}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          placeholderTextColor={colors.muted}
+          cursorColor={colors.accent}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          className="min-h-[50px] min-w-0 flex-1 py-3 font-regular text-[16px] text-foreground"
+          {...props}
+        />
+        {props.value !== '' && (
+          <IconButton
+            icon="close-circle"
+            color="muted"
+            label={t('common.clearText')}
+            className="-mx-2.5"
+            onPress={() => props.onChangeText('')}
+          />
+        )}
+      </View>
+      {error ? (
+        <Text variant="small" color="danger">
+          {error}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,63 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { isUnreachableError } from '@/lib/api/errors';
+import { type CompletedSearch, findLastSearch, getSearchQuery } from '@/lib/queries/searchQuery';
+import { useServices } from '@/lib/services/services';
+import { useExploreStore } from '@/lib/stores/exploreStore';
+import {
+  type LocationFailure,
+  refreshLocation,
+  useLocationStore,
+} from '@/lib/stores/locationStore';
+import { matchesFilter } from '@/lib/utils/searchFilter';
+
+import { useIsOnline } from './useIsOnline';
+import { useSearchFilter } from './useSearchFilter';
+
+export type SearchState =
+  | { status: 'loading' | 'offline' | 'error'; search?: undefined }
+  | { status: 'noLocation'; failure: LocationFailure; search?: undefined }
+  /** `cached` is an earlier search, shown because the current one cannot run. */
+  | { status: 'current' | 'cached'; search: CompletedSearch };
+
+export interface PlaceSearch {
+  state: SearchState;
+  isFetching: boolean;
+  refresh: () => Promise<void>;
+}
+
+/** Runs the search that Explore's area and filters describe, and decides what Explore shows. */
+export function usePlaceSearch(): PlaceSearch {
+  const { location } = useServices();
+  const client = useQueryClient();
+  const isOnline = useIsOnline();
+  const filter = useSearchFilter();
+  const area = useExploreStore((state) => state.area);
+  const { position, failure } = useLocationStore();
+  const center = area.kind === 'device' ? position : area.center;
+  const { data, error, isFetching, refetch } = useQuery(getSearchQuery(area, center, filter));
+
+  function findCachedSearch(): CompletedSearch | undefined {
+    const search = findLastSearch(client);
+    const places = search?.places.filter((place) => matchesFilter(place, filter));
+    return search && places?.length ? { ...search, places } : undefined;
+  }
+
+  function getState(): SearchState {
+    if (data) return { status: isOnline && !error ? 'current' : 'cached', search: data };
+    const cachedSearch = !isOnline || isUnreachableError(error) ? findCachedSearch() : undefined;
+    if (cachedSearch) return { status: 'cached', search: cachedSearch };
+    if (!isOnline) return { status: 'offline' };
+    if (error) return { status: 'error' };
+    if (!center && failure) return { status: 'noLocation', failure };
+    return { status: 'loading' };
+  }
+
+  async function refresh(): Promise<void> {
+    if (area.kind === 'device') void refreshLocation(location);
+    // An offline refetch stays pending until the device reconnects.
+    if (center && isOnline) await refetch();
+  }
+
+  return { state: getState(), isFetching, refresh };
+}

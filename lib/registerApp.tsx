@@ -1,0 +1,22 @@
+import '../global.css';
+
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import { setServerUrl } from '@/lib/api/client';
+import { type Services, ServicesContext } from '@/lib/services/services';
+
+/** Starts the app on `services`. Every entry point calls this once. */
+export function registerApp(services: Services): void {
+  void preventAutoHideAsync();
+  setServerUrl(services.serverUrl);
+
+  registerRootComponent(function App() {
+    return (
+      <ServicesContext value={services}>
+        <ExpoRoot context={require.context('../app')} />
+      </ServicesContext>
+    );
+  });
+}

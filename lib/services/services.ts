@@ -1,0 +1,19 @@
+import { createContext, use } from 'react';
+
+import type { Connectivity } from './connectivity';
+import type { LocationService } from './location';
+
+/** Everything that depends on the device or the deployment. The entry point provides it. */
+export interface Services {
+  serverUrl: string;
+  connectivity: Connectivity;
+  location: LocationService;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices was called outside ServicesContext');
+  return services;
+}

@@ -1,0 +1,51 @@
+import { create } from 'zustand';
+
+import type { City, Coordinates, Diet } from '@/lib/api/schema';
+import { hasSameDiets } from '@/lib/utils/diets';
+
+import { usePreferencesStore } from './preferencesStore';
+import { addRecentCity } from './recentCitiesStore';
+
+export type SearchArea = { kind: 'device' } | { kind: 'city'; name: string; center: Coordinates };
+
+interface ExploreState {
+  area: SearchArea;
+  /** The diet chips while they differ from the saved diets, else null. */
+  dietOverride: Diet[] | null;
+}
+
+/** Not persisted: each start searches near the device, for the saved diets. */
+export const useExploreStore = create<ExploreState>(() => ({
+  area: { kind: 'device' },
+  dietOverride: null,
+}));
+
+/** Returns the diets that Explore searches for. */
+export function useActiveDiets(): Diet[] {
+  const savedDiets = usePreferencesStore((state) => state.diets);
+  return useExploreStore((state) => state.dietOverride) ?? savedDiets;
+}
+
+export function setActiveDiets(diets: Diet[]): void {
+  const isSaved = hasSameDiets(diets, usePreferencesStore.getState().diets);
+  useExploreStore.setState({ dietOverride: isSaved ? null : diets });
+}
+
+export function resetActiveDiets(): void {
+  useExploreStore.setState({ dietOverride: null });
+}
+
+export function selectCity(city: City): void {
+  const { name, lat, lng } = city;
+  useExploreStore.setState({ area: { kind: 'city', name, center: { lat, lng } } });
+  addRecentCity(city);
+}
+
+export function selectDeviceArea(): void {
+  useExploreStore.setState({ area: { kind: 'device' } });
+}
+
+// An override must never hide a diet that the user has saved since.
+usePreferencesStore.subscribe((state, previousState) => {
+  if (!hasSameDiets(state.diets, previousState.diets)) resetActiveDiets();
+});

@@ -1,0 +1,16 @@
+import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+
+import type { Diet } from '@/lib/api/schema';
+
+export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+
+export const DIET_ICONS: Record<Diet, IconName> = {
+  halal: 'food-halal',
+  kosher: 'food-kosher',
+  vegan: 'sprout',
+  vegetarian: 'carrot',
+  pescatarian: 'fish',
+  gluten_free: 'barley-off',
+  dairy_free: 'cow-off',
+  alcohol_free: 'glass-cocktail-off',
+};
