@@ -1,0 +1,67 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+
+import { queryClient } from '@/lib/queries/queryClient';
+import { ServicesContext } from '@/lib/services/services';
+import { completeOnboarding } from '@/lib/stores/onboardingStore';
+import { updatePreferences } from '@/lib/stores/preferencesStore';
+
+import { NOW } from './builders';
+import { services } from './services';
+import { resetStores } from './stores';
+
+/** Longer than the delay with which the query cache is written to storage. */
+const PERSIST_DELAY_MS = 2_000;
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date(NOW) });
+  queryClient.clear();
+});
+
+afterEach(() => advanceTime(PERSIST_DELAY_MS));
+
+function ServicesProvider({ children }) {
+  return <ServicesContext value={services}>{children}</ServicesContext>;
+}
+
+export function advanceTime(durationMs) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Launches the whole app at `url`, on whatever the device has stored. */
+export async function launchApp(url = '/') {
+  const now = Date.now();
+  renderRouter('./app', { initialUrl: url, wrapper: ServicesProvider });
+  // renderRouter installs new fake timers, which start at the real time.
+  jest.setSystemTime(now);
+  await advanceTime(0);
+}
+
+/** Launches the app for a user who has completed onboarding with `preferences`. */
+export function renderApp({ url = '/', ...preferences } = {}) {
+  completeOnboarding();
+  if (Object.keys(preferences).length > 0) updatePreferences(preferences);
+  return launchApp(url);
+}
+
+/** Ends the app's process: memory is lost and storage is kept. */
+export async function killApp() {
+  await advanceTime(PERSIST_DELAY_MS);
+  const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  screen.unmount();
+  queryClient.clear();
+  resetStores();
+  await AsyncStorage.clear();
+  await AsyncStorage.multiSet(storedEntries);
+}
+
+/** Presses the control with the accessible `name`, once it is on screen. */
+export async function pressControl(name, role = 'button') {
+  await userEvent.press(await screen.findByRole(role, { name }));
+  await advanceTime(0);
+}
+
+export function getPlaceNames() {
+  return screen.queryAllByTestId('place-name').map((element) => element.props.children);
+}

@@ -1,0 +1,29 @@
+import MockAdapter from 'axios-mock-adapter';
+
+import { apiClient, setServerUrl } from '@/lib/api/client';
+
+import { buildSearchResult } from './builders';
+
+export const SERVER_URL = 'https://sumac.example';
+
+setServerUrl(SERVER_URL);
+
+/** Answers the app's HTTP requests. A later handler for a route replaces the earlier one. */
+export const server = new MockAdapter(apiClient, { onNoMatch: 'throwException' });
+
+export function stubSearch(overrides = {}) {
+  server.onGet('/places/search').reply(200, buildSearchResult(overrides));
+}
+
+export function getRequests(url) {
+  return server.history.filter((request) => request.url === url);
+}
+
+export function getLastParams(url) {
+  return getRequests(url).at(-1)?.params;
+}
+
+beforeEach(() => {
+  server.reset();
+  stubSearch();
+});

@@ -1,0 +1,46 @@
+import { act } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { PARIS } from './builders';
+import { SERVER_URL } from './server';
+
+let isOnline;
+let connectivityListener;
+
+/** The device services of the current test. Change a mock before or after `renderApp`. */
+export const services = {};
+
+beforeEach(() => {
+  isOnline = true;
+  AppState.addEventListener.mockClear();
+  Object.assign(services, {
+    serverUrl: SERVER_URL,
+    connectivity: {
+      subscribe(listener) {
+        connectivityListener = listener;
+        listener(isOnline);
+        return () => (connectivityListener = undefined);
+      },
+    },
+    location: {
+      hasPermission: jest.fn().mockResolvedValue(true),
+      requestPermission: jest.fn().mockResolvedValue(undefined),
+      getPosition: jest.fn().mockResolvedValue(PARIS),
+      openSettings: jest.fn(),
+    },
+  });
+});
+
+export async function setOnline(value) {
+  isOnline = value;
+  await act(async () => connectivityListener?.(value));
+}
+
+/** Sends the app to the background and brings it back. */
+export async function returnToForeground() {
+  for (const state of ['background', 'active']) {
+    await act(async () => {
+      AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state));
+    });
+  }
+}
