@@ -1,0 +1,23 @@
+import { expect } from './test';
+
+const DEVICES = [
+  { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
+  { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
+];
+/** Lets layout, photo fades and animations finish. */
+const SETTLE_MS = 500;
+
+/** Waits for `expectedText`, then saves screenshots/<name>-<width>-<theme>.png for each device. */
+export async function captureScreen(page, name, expectedText) {
+  await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
+  const devTools = await page.context().newCDPSession(page);
+  for (const { viewport, insets } of DEVICES) {
+    await page.setViewportSize(viewport);
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    for (const colorScheme of ['dark', 'light']) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(SETTLE_MS);
+      await page.screenshot({ path: `screenshots/${name}-${viewport.width}-${colorScheme}.png` });
+    }
+  }
+}
