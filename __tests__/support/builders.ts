@@ -1,3 +1,5 @@
+import { encode } from '@mapbox/polyline';
+
 export const PARIS = { lat: 48.8566, lng: 2.3522 };
 export const TOKYO = { lat: 35.6812, lng: 139.7671 };
 
@@ -47,6 +49,23 @@ export function buildSearchResult(overrides = {}) {
     limit: 20,
     isStale: false,
     isPartial: false,
+    ...overrides,
+  };
+}
+
+/** Builds a free user's route from `PARIS` to the place of `buildPlace`. */
+export function buildRoute(overrides = {}) {
+  return {
+    durationSeconds: 240,
+    distanceM: 310,
+    polyline: encode([
+      [PARIS.lat, PARIS.lng],
+      [48.858, PARIS.lng],
+      [48.858, 2.354],
+    ]),
+    stepCount: 4,
+    steps: [],
+    warnings: [],
     ...overrides,
   };
 }

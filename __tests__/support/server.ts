@@ -2,7 +2,7 @@ import MockAdapter from 'axios-mock-adapter';
 
 import { apiClient, setServerUrl } from '@/lib/api/client';
 
-import { buildSearchResult } from './builders';
+import { buildRoute, buildSearchResult } from './builders';
 
 export const SERVER_URL = 'https://sumac.example';
 
@@ -13,6 +13,14 @@ export const server = new MockAdapter(apiClient, { onNoMatch: 'throwException' }
 
 export function stubSearch(overrides = {}) {
   server.onGet('/places/search').reply(200, buildSearchResult(overrides));
+}
+
+/** Sets the route of each travel mode. Null stands for no route. */
+export function stubRoutes({
+  walk = buildRoute(),
+  drive = buildRoute({ durationSeconds: 120 }),
+} = {}) {
+  server.onGet('/directions').reply(({ params }) => [200, { route: { walk, drive }[params.mode] }]);
 }
 
 export function getRequests(url) {
@@ -26,4 +34,5 @@ export function getLastParams(url) {
 beforeEach(() => {
   server.reset();
   stubSearch();
+  stubRoutes();
 });

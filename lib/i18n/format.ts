@@ -1,4 +1,5 @@
 import type { Day } from 'date-fns';
+import { minutesInHour, secondsInMinute } from 'date-fns/constants';
 import { formatDistance as formatTimeDistance } from 'date-fns/formatDistance';
 import { enUS } from 'date-fns/locale/en-US';
 
@@ -10,6 +11,16 @@ import { i18n } from '.';
 export function formatDistance(distanceM: number, units: Units): string {
   const { value, unit } = convertDistance(distanceM, units);
   return i18n.t(`common.distance.${unit}`, { value });
+}
+
+/** Formats a travel time to the nearest minute, and never as less than one. */
+export function formatDuration(durationSeconds: number): string {
+  const totalMinutes = Math.max(1, Math.round(durationSeconds / secondsInMinute));
+  const hours = Math.floor(totalMinutes / minutesInHour);
+  const minutes = totalMinutes % minutesInHour;
+  if (hours === 0) return i18n.t('common.duration.minutes', { minutes });
+  if (minutes === 0) return i18n.t('common.duration.hours', { hours });
+  return i18n.t('common.duration.hoursAndMinutes', { hours, minutes });
 }
 
 export function formatRating(rating: number): string {
