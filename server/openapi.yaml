@@ -5,6 +5,10 @@ info:
   description: |
     The contract between the Sumac app and its server. `npm run generate` derives the Go and
     TypeScript types from this file. A query parameter that is not declared here is refused.
+    A request body is at most 2 MiB (413 `request_too_large`), and no string in it may hold NUL.
+
+    An operation with `security` answers 401 `unauthorized` to a token that is malformed, expired
+    or revoked, even where the token is optional. Any other operation ignores the token.
 
 paths:
   /healthz:
@@ -30,6 +34,7 @@ paths:
       operationId: searchPlaces
       tags: [search]
       summary: List the nearest places that match every selected diet.
+      security: [{}, { sessionToken: [] }]
       parameters:
         - $ref: '#/components/parameters/CenterLat'
         - $ref: '#/components/parameters/CenterLng'
@@ -56,11 +61,40 @@ paths:
               schema: { $ref: '#/components/schemas/SearchResult' }
         default: { $ref: '#/components/responses/Failure' }
 
+  /places/lookup:
+    post:
+      operationId: lookUpPlaces
+      tags: [lookup]
+      summary: Get the cards of up to 100 places, such as favorites.
+      description: |
+        Answers from the cache, after asking the provider for at most 10 places that are missing or
+        stale. A stale place that was not refreshed is returned as it was cached.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [placeIds]
+              properties:
+                placeIds:
+                  type: array
+                  maxItems: 100
+                  items: { $ref: '#/components/schemas/PlaceId' }
+      responses:
+        '200':
+          description: Each distinct id is in exactly one list. The lists are in request order.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PlaceLookup' }
+        default: { $ref: '#/components/responses/Failure' }
+
   /places/{placeId}:
     get:
       operationId: getPlace
       tags: [places]
       summary: Get one place, with the photos and reviews that the caller's tier allows.
+      security: [{}, { sessionToken: [] }]
       parameters:
         - $ref: '#/components/parameters/PlaceIdPath'
       responses:
@@ -166,6 +200,7 @@ paths:
       operationId: getDirections
       tags: [directions]
       summary: Get the route from an origin to a place.
+      security: [{}, { sessionToken: [] }]
       parameters:
         - $ref: '#/components/parameters/PlaceIdQuery'
         - name: originLat
@@ -196,7 +231,225 @@ paths:
                     allOf: [{ $ref: '#/components/schemas/Route' }]
         default: { $ref: '#/components/responses/Failure' }
 
+  /auth/google:
+    post:
+      operationId: signInWithGoogle
+      tags: [auth]
+      summary: Exchange Google's identity token for a session. The first sign-in makes the account.
+      description: |
+        A token that fails a check, or whose nonce was used, gives 401 `invalid_identity_token`. If
+        the provider's keys cannot be fetched, the answer is 503 `identity_provider_unavailable`,
+        and the same request can be repeated.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SignInRequest' }
+      responses:
+        '200': { $ref: '#/components/responses/SessionIssued' }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /auth/apple:
+    post:
+      operationId: signInWithApple
+      tags: [auth]
+      summary: Exchange Apple's identity token for a session, with the errors of `/auth/google`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AppleSignInRequest' }
+      responses:
+        '200': { $ref: '#/components/responses/SessionIssued' }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /auth/callback:
+    post:
+      operationId: forwardAuthCallback
+      tags: [callback]
+      summary: Forward a provider's answer from the browser to the app.
+      description: |
+        The `redirect_uri` for both providers, with `response_mode=form_post`. Google's
+        `response_type` is `id_token`, and Apple's is `code id_token`. Other fields are dropped.
+      requestBody:
+        required: true
+        content:
+          application/x-www-form-urlencoded:
+            schema:
+              type: object
+              properties:
+                id_token: { type: string }
+                code: { type: string }
+                state: { type: string }
+                error:
+                  type: string
+                  description: A cancellation is `access_denied` or `user_cancelled_authorize`.
+      responses:
+        '303':
+          description: Always to `sumac://auth-callback`, with the posted fields in the fragment.
+        default: { $ref: '#/components/responses/Failure' }
+
+  /auth/session:
+    post:
+      operationId: renewSession
+      tags: [auth]
+      summary: Get a new token for the same session, valid for 90 days from now.
+      description: |
+        Earlier tokens work until they expire or the session is revoked, so a lost response signs
+        nobody out.
+      security: [{ sessionToken: [] }]
+      responses:
+        '200': { $ref: '#/components/responses/SessionIssued' }
+        default: { $ref: '#/components/responses/Failure' }
+    delete:
+      operationId: signOut
+      tags: [auth]
+      summary: Revoke every token of this session and close its sockets.
+      security: [{ sessionToken: [] }]
+      responses:
+        '204': { description: The session is revoked. The user's other sessions continue. }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /me:
+    delete:
+      operationId: deleteAccount
+      tags: [account]
+      summary: Delete the account with its sessions, preferences and favorites.
+      description: Its purchases can be restored on another account.
+      security: [{ sessionToken: [] }]
+      responses:
+        '204': { description: The account is deleted. The next sign-in gets a new user id. }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /me/preferences:
+    get:
+      operationId: getPreferences
+      tags: [preferences]
+      summary: Get the account's preferences.
+      description: An account that has none has no diet, no cuisine, `km` and epoch timestamps.
+      security: [{ sessionToken: [] }]
+      responses:
+        '200': { $ref: '#/components/responses/CurrentPreferences' }
+        default: { $ref: '#/components/responses/Failure' }
+    put:
+      operationId: mergePreferences
+      tags: [preferences]
+      summary: Merge a device's preferences into the account's, and return the result.
+      description: |
+        The later `updatedAt` decides `cuisineFilter` and `units`; in a tie the greater pair wins.
+        The later `dietsUpdatedAt` decides `diets` separately; a tie keeps the diets of both. So a
+        device whose user never chose diets sends the epoch as `dietsUpdatedAt`.
+      security: [{ sessionToken: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PreferencesChange' }
+      responses:
+        '200': { $ref: '#/components/responses/CurrentPreferences' }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /me/favorites:
+    get:
+      operationId: listFavorites
+      tags: [favorites]
+      summary: List the account's favorites and tombstones.
+      security: [{ sessionToken: [] }]
+      responses:
+        '200': { $ref: '#/components/responses/CurrentFavorites' }
+        default: { $ref: '#/components/responses/Failure' }
+    put:
+      operationId: mergeFavorites
+      tags: [favorites]
+      summary: Add or edit favorites. Those that the batch does not name are unchanged.
+      description: |
+        For each place, the version with the later `updatedAt` wins whole. In a tie a deletion wins,
+        then the greater `tripLabel` by code point (null is least), then the later `createdAt`. A
+        version that loses is ignored without an error, so a request can be repeated.
+
+        A batch of more than 1,000 gives 400 `favorite_batch_too_large`. One that would leave the
+        account with more than 2,000 gives 409 `favorite_limit_reached`. Neither stores anything.
+      security: [{ sessionToken: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [favorites]
+              properties:
+                favorites: { type: array, items: { $ref: '#/components/schemas/FavoriteChange' } }
+      responses:
+        '200': { $ref: '#/components/responses/CurrentFavorites' }
+        default: { $ref: '#/components/responses/Failure' }
+    delete:
+      operationId: deleteFavorite
+      tags: [favorites]
+      summary: Replace a favorite with a tombstone, unless its `updatedAt` is later.
+      description: A place that is not a favorite gets a tombstone too, in case its PUT is delayed.
+      security: [{ sessionToken: [] }]
+      parameters:
+        - $ref: '#/components/parameters/PlaceIdQuery'
+        - name: updatedAt
+          in: query
+          required: true
+          schema: { $ref: '#/components/schemas/Timestamp' }
+      responses:
+        '200': { $ref: '#/components/responses/CurrentFavorites' }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /me/entitlement:
+    get:
+      operationId: getEntitlement
+      tags: [billing]
+      summary: Get the account's tier.
+      security: [{ sessionToken: [] }]
+      responses:
+        '200': { $ref: '#/components/responses/CurrentEntitlement' }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /me/purchases:
+    post:
+      operationId: redeemReceipt
+      tags: [billing]
+      summary: Attach a purchase to the account, after buying or restoring it.
+      description: |
+        A receipt belongs to the account that sent it last, and sending it again adds no time. One
+        that has run out gives 200 and grants nothing. One that the verifier refuses gives 400
+        `invalid_receipt`, which is final; after a 5xx, send the receipt again.
+      security: [{ sessionToken: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [receipt]
+              properties:
+                receipt: { type: string, minLength: 1, maxLength: 65536 }
+      responses:
+        '200': { $ref: '#/components/responses/CurrentEntitlement' }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /live:
+    get:
+      operationId: openLiveSocket
+      tags: [live]
+      summary: Open a WebSocket that says when data has changed.
+      description: |
+        The client sends `LiveClientMessage` and the server `LiveServerMessage`, as JSON text. A
+        socket may stay signed out. Too many sockets give 429 `rate_limited` before the upgrade.
+
+        Close code 4401 means that the token is malformed, expired or revoked: do not send it again.
+        After any other code, reconnect with backoff.
+      responses:
+        '101': { description: The socket is open. }
+        default: { $ref: '#/components/responses/Failure' }
+
 components:
+  securitySchemes:
+    sessionToken: { type: http, scheme: bearer, bearerFormat: JWT }
+
   parameters:
     PlaceIdPath:
       name: placeId
@@ -245,6 +498,26 @@ components:
             required: [status]
             properties:
               status: { type: string }
+    SessionIssued:
+      description: A session token and its user.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Session' }
+    CurrentPreferences:
+      description: The account's preferences.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Preferences' }
+    CurrentFavorites:
+      description: All the account's favorites and tombstones.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/FavoriteList' }
+    CurrentEntitlement:
+      description: The account's entitlement.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Entitlement' }
     Failure:
       description: The request failed.
       content:
@@ -265,12 +538,19 @@ components:
       type: string
       enum:
         - invalid_request
+        - request_too_large
+        - unauthorized
+        - invalid_identity_token
+        - invalid_receipt
+        - favorite_batch_too_large
+        - favorite_limit_reached
         - invalid_signature
         - not_found
         - place_not_found
         - city_not_found
         - rate_limited
         - provider_unavailable
+        - identity_provider_unavailable
         - service_unavailable
         - internal_error
 
@@ -279,6 +559,15 @@ components:
     Longitude: { type: number, format: double, minimum: -180, maximum: 180 }
     Language: { type: string, enum: [en, fr, ja, tr, ar] }
     TravelMode: { type: string, enum: [walk, drive] }
+    AuthProvider: { type: string, enum: [apple, google] }
+    Tier: { type: string, enum: [free, premium] }
+    Units: { type: string, enum: [km, mi] }
+
+    Timestamp:
+      type: string
+      format: date-time
+      pattern: '^(19[7-9]|2[0-9]{2})[0-9]-'
+      description: An instant stamped by a device, from 1970 to 2999. Kept to the millisecond.
 
     Coordinates:
       type: object
@@ -419,6 +708,23 @@ components:
           type: boolean
           description: Part of the area is not covered yet. Repeating the search continues it.
 
+    PlaceLookup:
+      type: object
+      required: [places, retiredPlaceIds, pendingPlaceIds]
+      properties:
+        places:
+          type: array
+          description: Includes places that have closed, as `businessStatus` says.
+          items: { $ref: '#/components/schemas/Place' }
+        retiredPlaceIds:
+          type: array
+          description: The provider answered that it does not know these ids.
+          items: { $ref: '#/components/schemas/PlaceId' }
+        pendingPlaceIds:
+          type: array
+          description: Not cached, and the provider failed or was not asked. Request these again.
+          items: { $ref: '#/components/schemas/PlaceId' }
+
     PlaceDetail:
       allOf:
         - $ref: '#/components/schemas/Place'
@@ -534,3 +840,145 @@ components:
         instruction: { type: string }
         maneuver: { type: string, description: "Google's name, such as TURN_LEFT, or empty." }
         distanceM: { type: integer }
+
+    SignInRequest:
+      type: object
+      required: [idToken, nonce]
+      properties:
+        idToken: { type: string, minLength: 1, maxLength: 8192 }
+        nonce:
+          type: string
+          minLength: 1
+          maxLength: 256
+          description: Random, and accepted once. The provider gets its SHA-256 in lower-case hex.
+
+    AppleSignInRequest:
+      allOf:
+        - $ref: '#/components/schemas/SignInRequest'
+        - type: object
+          properties:
+            authorizationCode:
+              type: string
+              maxLength: 1024
+              description: Exchanged for the token that account deletion revokes.
+
+    Session:
+      type: object
+      required: [sessionToken, expiresAt, user]
+      properties:
+        sessionToken: { type: string }
+        expiresAt: { type: string, format: date-time, description: When this token expires. }
+        user: { $ref: '#/components/schemas/User' }
+
+    User:
+      allOf:
+        - $ref: '#/components/schemas/Entitlement'
+        - type: object
+          required: [id, authProvider, createdAt]
+          properties:
+            id: { type: string }
+            authProvider: { $ref: '#/components/schemas/AuthProvider' }
+            createdAt: { type: string, format: date-time }
+
+    Entitlement:
+      type: object
+      required: [entitlement, entitlementExpiresAt]
+      properties:
+        entitlement: { $ref: '#/components/schemas/Tier' }
+        entitlementExpiresAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The first instant without Premium. Null on the free tier.
+
+    PreferenceFields:
+      type: object
+      required: [diets, cuisineFilter, units, updatedAt]
+      properties:
+        diets: { type: array, items: { $ref: '#/components/schemas/Diet' } }
+        cuisineFilter:
+          nullable: true
+          x-go-type: Cuisine
+          allOf: [{ $ref: '#/components/schemas/Cuisine' }]
+        units: { $ref: '#/components/schemas/Units' }
+        updatedAt: { $ref: '#/components/schemas/Timestamp' }
+
+    Preferences:
+      description: '`diets` has no duplicates, and is in the order of `Diet`.'
+      allOf:
+        - $ref: '#/components/schemas/PreferenceFields'
+        - type: object
+          required: [dietsUpdatedAt]
+          properties:
+            dietsUpdatedAt: { $ref: '#/components/schemas/Timestamp' }
+
+    PreferencesChange:
+      description: '`dietsUpdatedAt` defaults to `updatedAt`.'
+      allOf:
+        - $ref: '#/components/schemas/PreferenceFields'
+        - type: object
+          properties:
+            dietsUpdatedAt: { $ref: '#/components/schemas/Timestamp' }
+
+    Favorite:
+      type: object
+      required: [placeId, tripLabel, createdAt, updatedAt]
+      properties:
+        placeId: { $ref: '#/components/schemas/PlaceId' }
+        tripLabel: { type: string, nullable: true }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+        updatedAt: { $ref: '#/components/schemas/Timestamp' }
+
+    FavoriteChange:
+      type: object
+      description: A whole version of a favorite. `createdAt` defaults to `updatedAt`.
+      required: [placeId, updatedAt]
+      properties:
+        placeId: { $ref: '#/components/schemas/PlaceId' }
+        tripLabel:
+          type: string
+          nullable: true
+          description: At most 40 code points after trimming. Absent or blank means null.
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+        updatedAt: { $ref: '#/components/schemas/Timestamp' }
+
+    FavoriteTombstone:
+      type: object
+      description: A deletion. Only a favorite with a later `updatedAt` replaces it.
+      required: [placeId, updatedAt]
+      properties:
+        placeId: { $ref: '#/components/schemas/PlaceId' }
+        updatedAt: { $ref: '#/components/schemas/Timestamp' }
+
+    FavoriteList:
+      type: object
+      required: [favorites, tombstones]
+      properties:
+        favorites:
+          type: array
+          description: Latest `createdAt` first, then by `placeId`.
+          items: { $ref: '#/components/schemas/Favorite' }
+        tombstones:
+          type: array
+          description: The account's latest 5,000 deletions.
+          items: { $ref: '#/components/schemas/FavoriteTombstone' }
+
+    LiveClientMessage:
+      type: object
+      description: Subscribes the socket to the changes of this token's user, and of no earlier one.
+      required: [type, sessionToken]
+      properties:
+        type: { type: string, enum: [authenticate] }
+        sessionToken: { type: string }
+
+    LiveServerMessage:
+      type: object
+      required: [type]
+      properties:
+        type:
+          type: string
+          enum: [ready, resync, favorites_changed, preferences_changed, entitlement_changed]
+          description: |
+            `ready` answers `authenticate`, and `resync` says that messages may have been lost:
+            after either, fetch everything again. The others name the resource to fetch again, and
+            also reach the device that made the change.

@@ -14,3 +14,11 @@ output-options:
   skip-prune: true
   # Tags of openapi.yaml that the server does not implement, one a line.
   exclude-tags:
+    - callback
+    - live
+    - lookup
+    - auth
+    - account
+    - preferences
+    - favorites
+    - billing

@@ -62,6 +62,7 @@ func validateRequest(c *gin.Context, route *routers.Route) error {
 		Route:       route,
 		QueryParams: query,
 		PathParams:  map[string]string{},
+		Options:     &openapi3filter.Options{AuthenticationFunc: openapi3filter.NoopAuthenticationFunc},
 	}
 	for _, parameter := range c.Params {
 		input.PathParams[parameter.Key] = parameter.Value
