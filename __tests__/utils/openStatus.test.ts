@@ -104,3 +104,11 @@ test('a place is closed exactly when no interval contains the instant', () => {
     ),
   );
 });
+
+test.each([
+  ['closed_temporarily', 'Temporarily closed'],
+  ['closed_permanently', 'Permanently closed'],
+])('a place that is %s reads "%s" during its listed hours', (businessStatus, expectedText) => {
+  const hours = buildHours([], { businessStatus, isAlwaysOpen: true });
+  expect(getStatusText(hours, '2027-01-14T12:00Z')).toBe(expectedText);
+});

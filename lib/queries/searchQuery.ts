@@ -30,11 +30,16 @@ export function getSearchQuery(area: SearchArea, center: Coordinates | null, fil
   });
 }
 
-/** Returns the latest cached search that found a place. */
-export function findLastSearch(client: QueryClient): CompletedSearch | undefined {
+/** Returns the cached searches, newest first. */
+export function getCachedSearches(client: QueryClient): CompletedSearch[] {
   return client
     .getQueriesData<CompletedSearch>({ queryKey: SEARCH_QUERY_KEY })
-    .flatMap(([, search]) => (search?.places.length ? [search] : []))
+    .flatMap(([, search]) => search ?? [])
     .sort((first, second) => first.completedAt - second.completedAt)
-    .pop();
+    .reverse();
+}
+
+/** Returns the latest cached search that found a place. */
+export function findLastSearch(client: QueryClient): CompletedSearch | undefined {
+  return getCachedSearches(client).find((search) => search.places.length > 0);
 }

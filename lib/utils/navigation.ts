@@ -5,3 +5,13 @@ export function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
 }
+
+/** Returns the path of Restaurant Detail, which is also the path of the place's shared link. */
+export function getPlacePath(placeId: string): string {
+  return `/p/${placeId}`;
+}
+
+export function openPlace(placeId: string): void {
+  // Unlike `push`, `navigate` opens one screen for a double tap.
+  router.navigate(getPlacePath(placeId));
+}

@@ -2,16 +2,29 @@ import { millisecondsInHour } from 'date-fns/constants';
 
 import type { Place } from '@/lib/api/schema';
 
-export type OpeningHours = Pick<Place, 'openIntervals' | 'isAlwaysOpen' | 'hoursValidUntil'>;
+export type OpeningHours = Pick<
+  Place,
+  'businessStatus' | 'openIntervals' | 'isAlwaysOpen' | 'hoursValidUntil'
+>;
 
 export interface OpenStatus {
-  kind: 'unknown' | 'alwaysOpen' | 'open' | 'closingSoon' | 'closed';
+  kind:
+    | 'unknown'
+    | 'alwaysOpen'
+    | 'open'
+    | 'closingSoon'
+    | 'closed'
+    | 'closedTemporarily'
+    | 'closedPermanently';
   /** When the place next closes or opens, with its UTC offset. Absent when that is not known. */
   changesAt?: string;
 }
 
 /** Returns the status at `instant`, in epoch milliseconds. */
 export function getOpenStatus(hours: OpeningHours, instant: number): OpenStatus {
+  // The provider can keep listing the hours of a place that is out of business.
+  if (hours.businessStatus === 'closed_temporarily') return { kind: 'closedTemporarily' };
+  if (hours.businessStatus === 'closed_permanently') return { kind: 'closedPermanently' };
   if (hours.hoursValidUntil === null) return { kind: 'unknown' };
   const validUntil = Date.parse(hours.hoursValidUntil);
   if (instant >= validUntil) return { kind: 'unknown' };

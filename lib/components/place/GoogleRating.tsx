@@ -5,7 +5,12 @@ import type { Place } from '@/lib/api/schema';
 import { Icon, Text } from '@/lib/components/ui';
 import { formatRating } from '@/lib/i18n/format';
 
-export function GoogleRating({ place }: { place: Place }) {
+interface GoogleRatingProps {
+  place: Place;
+  countFormat?: 'none' | 'short' | 'long';
+}
+
+export function GoogleRating({ place, countFormat = 'short' }: GoogleRatingProps) {
   const { t } = useTranslation();
   if (place.rating === null) return null;
   const rating = formatRating(place.rating);
@@ -19,9 +24,11 @@ export function GoogleRating({ place }: { place: Place }) {
       >
         {rating}
       </Text>
-      <Text aria-hidden variant="small" color="muted">
-        {t('place.ratingCount', { ratingCount: place.ratingCount })}
-      </Text>
+      {countFormat !== 'none' && (
+        <Text aria-hidden variant="small" color="muted">
+          {t(`place.ratingCount.${countFormat}`, { ratingCount: place.ratingCount })}
+        </Text>
+      )}
     </View>
   );
 }

@@ -9,6 +9,8 @@ export const OPEN_STATUS_COLORS: Record<OpenStatus['kind'], TextColor> = {
   open: 'success',
   closingSoon: 'warning',
   closed: 'danger',
+  closedTemporarily: 'danger',
+  closedPermanently: 'danger',
 };
 
 /** Follows the clock, so a cached place stays right. Can be nested in other text. */

@@ -11,6 +11,7 @@ import { FACT_SEPARATOR } from '@/lib/utils/text';
 import { DietBadges } from './DietBadges';
 import { GoogleRating } from './GoogleRating';
 import { OpenStatusText } from './OpenStatusText';
+import { PlaceCardFrame } from './PlaceCardFrame';
 import { PlacePhoto } from './PlacePhoto';
 
 export const PlaceCard = memo(function PlaceCard({ place }: { place: NearbyPlace }) {
@@ -18,7 +19,7 @@ export const PlaceCard = memo(function PlaceCard({ place }: { place: NearbyPlace
   const units = usePreferencesStore((state) => state.units);
 
   return (
-    <Card testID="place-card">
+    <PlaceCardFrame place={place} testID="place-card">
       <PlacePhoto cuisine={place.cuisine} url={place.photoUrl} className="aspect-[49/20] w-full" />
       <View className="gap-1 px-3.5 pb-3.5 pt-3">
         <View className="flex-row items-center gap-3">
@@ -36,7 +37,7 @@ export const PlaceCard = memo(function PlaceCard({ place }: { place: NearbyPlace
         </Text>
         <DietBadges tags={place.dietTags} />
       </View>
-    </Card>
+    </PlaceCardFrame>
   );
 });
 

@@ -1,0 +1,52 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { NearbyPlace, Place } from '@/lib/api/schema';
+import { Text } from '@/lib/components/ui';
+import { formatDistance } from '@/lib/i18n/format';
+import { usePreferencesStore } from '@/lib/stores/preferencesStore';
+import { joinFacts } from '@/lib/utils/text';
+
+import { DietBadges } from './DietBadges';
+import { GoogleRating } from './GoogleRating';
+import { OpenStatusText } from './OpenStatusText';
+import { PlaceCardFrame } from './PlaceCardFrame';
+import { PlacePhoto } from './PlacePhoto';
+
+interface CompactPlaceCardProps {
+  /** The card shows the distance of a `NearbyPlace`, and the locality of any other. */
+  place: Place | NearbyPlace;
+}
+
+export const CompactPlaceCard = memo(function CompactPlaceCard({ place }: CompactPlaceCardProps) {
+  const { t } = useTranslation();
+  const units = usePreferencesStore((state) => state.units);
+  const location = 'distanceM' in place ? formatDistance(place.distanceM, units) : place.locality;
+
+  return (
+    <PlaceCardFrame place={place} testID="compact-place-card">
+      <View className="flex-row gap-3 p-2.5">
+        <PlacePhoto
+          cuisine={place.cuisine}
+          url={place.photoUrl}
+          iconSize={32}
+          className="min-h-[88px] w-[88px] rounded-xl"
+        />
+        <View className="flex-1 justify-center">
+          <Text variant="bodyStrong" numberOfLines={2} testID="place-name">
+            {place.name}
+          </Text>
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <Text variant="small" color="muted" className="shrink">
+              {joinFacts([t(`cuisines.${place.cuisine}`), location])}
+            </Text>
+            <GoogleRating place={place} countFormat="none" />
+          </View>
+          <OpenStatusText hours={place} />
+          <DietBadges tags={place.dietTags} maxCount={2} />
+        </View>
+      </View>
+    </PlaceCardFrame>
+  );
+});
