@@ -22,6 +22,10 @@ beforeEach(() => {
         return () => (connectivityListener = undefined);
       },
     },
+    links: {
+      openUrl: jest.fn().mockResolvedValue(undefined),
+      shareLink: jest.fn().mockResolvedValue(undefined),
+    },
     location: {
       hasPermission: jest.fn().mockResolvedValue(true),
       requestPermission: jest.fn().mockResolvedValue(undefined),

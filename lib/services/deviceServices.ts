@@ -1,11 +1,13 @@
 import Constants from 'expo-constants';
 
 import { deviceConnectivity } from './connectivity';
+import { deviceLinks } from './links';
 import { deviceLocation } from './location';
 import type { Services } from './services';
 
 export const deviceServices: Services = {
   serverUrl: Constants.expoConfig?.extra?.serverUrl,
   connectivity: deviceConnectivity,
+  links: deviceLinks,
   location: deviceLocation,
 };

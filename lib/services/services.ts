@@ -1,12 +1,14 @@
 import { createContext, use } from 'react';
 
 import type { Connectivity } from './connectivity';
+import type { LinkService } from './links';
 import type { LocationService } from './location';
 
 /** Everything that depends on the device or the deployment. The entry point provides it. */
 export interface Services {
   serverUrl: string;
   connectivity: Connectivity;
+  links: LinkService;
   location: LocationService;
 }
 

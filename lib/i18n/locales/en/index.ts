@@ -1,19 +1,25 @@
 import cities from './cities.json';
 import common from './common.json';
 import cuisines from './cuisines.json';
+import detail from './detail.json';
 import diets from './diets.json';
 import explore from './explore.json';
+import links from './links.json';
 import location from './location.json';
 import onboarding from './onboarding.json';
+import photos from './photos.json';
 import place from './place.json';
 
 export const en = {
   cities,
   common,
   cuisines,
+  detail,
   diets,
   explore,
+  links,
   location,
   onboarding,
+  photos,
   place,
 };
