@@ -16,6 +16,9 @@ export { CrashScreen as ErrorBoundary } from '@/lib/components/app/CrashScreen';
 /** Puts the tabs beneath a screen that a link opens. */
 export const unstable_settings = { anchor: '(tabs)' };
 
+/** On iOS only a swipe from the edge goes back, so that any other swipe pages the photos. */
+const CAROUSEL_ROUTE_OPTIONS = { fullScreenGestureEnabled: false };
+
 export default function RootLayout() {
   return (
     <GestureHandlerRootView>
@@ -38,6 +41,11 @@ function RootStack() {
         <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
         <Stack.Screen name="onboarding" options={{ animation: 'none' }} />
         <Stack.Screen name="cuisine" options={SHEET_ROUTE_OPTIONS} />
+        <Stack.Screen name="p/[placeId]/index" options={CAROUSEL_ROUTE_OPTIONS} />
+        <Stack.Screen
+          name="p/[placeId]/photos"
+          options={{ ...CAROUSEL_ROUTE_OPTIONS, animation: 'fade' }}
+        />
       </Stack>
       <BackgroundTasks />
       <ToastHost />

@@ -1,4 +1,5 @@
-import { Redirect, Tabs } from 'expo-router';
+import { Redirect, Tabs, useNavigation } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getTabOptions, useTabBarOptions } from '@/lib/components/app/tabBar';
@@ -8,7 +9,11 @@ export default function TabsLayout() {
   const { t } = useTranslation();
   const screenOptions = useTabBarOptions();
   const isOnboarded = useOnboardingStore((state) => state.isComplete);
-  if (!isOnboarded) return <Redirect href="/onboarding" />;
+  const navigation = useNavigation();
+  // A link that starts the app mounts the tabs beneath its screen. Back then goes to Explore, and
+  // onboarding waits for the next ordinary start.
+  const [isStartedByLink] = useState(() => !navigation.isFocused());
+  if (!isOnboarded && !isStartedByLink) return <Redirect href="/onboarding" />;
 
   return (
     <Tabs screenOptions={screenOptions}>

@@ -46,6 +46,7 @@ export const PALETTES = { light, dark };
 export const FIXED_COLORS = {
   transparent: 'transparent',
   white: '#FFFFFF',
+  black: '#000000',
   primary: '#7C3AED',
   secondary: '#DB2777',
   positive: '#047857',

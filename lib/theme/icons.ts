@@ -1,6 +1,6 @@
 import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 
-import type { Diet } from '@/lib/api/schema';
+import type { Diet, TravelMode } from '@/lib/api/schema';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
@@ -14,3 +14,5 @@ export const DIET_ICONS: Record<Diet, IconName> = {
   dairy_free: 'cow-off',
   alcohol_free: 'glass-cocktail-off',
 };
+
+export const TRAVEL_MODE_ICONS: Record<TravelMode, IconName> = { walk: 'walk', drive: 'car' };

@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 
+import type { TravelMode } from '@/lib/api/schema';
+
 /** Closes the current screen. One that was opened by a link and has no history goes to Explore. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();
@@ -14,4 +16,12 @@ export function getPlacePath(placeId: string): string {
 export function openPlace(placeId: string): void {
   // Unlike `push`, `navigate` opens one screen for a double tap.
   router.navigate(getPlacePath(placeId));
+}
+
+export function openPhotos(placeId: string, index: number): void {
+  router.navigate(`${getPlacePath(placeId)}/photos?index=${index}`);
+}
+
+export function openDirections(placeId: string, mode: TravelMode = 'walk'): void {
+  router.navigate(`${getPlacePath(placeId)}/directions?mode=${mode}`);
 }

@@ -1,0 +1,52 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { Attributions } from '@/lib/components/detail/Attributions';
+import { ContactButtons } from '@/lib/components/detail/ContactButtons';
+import {
+  ClosureBanner,
+  OfflineBanner,
+  PartialErrorBanner,
+} from '@/lib/components/detail/DetailBanners';
+import { DetailLayout } from '@/lib/components/detail/DetailLayout';
+import { DetailSkeleton, SectionsSkeleton } from '@/lib/components/detail/DetailSkeleton';
+import { DietSection } from '@/lib/components/detail/DietSection';
+import { HoursSection } from '@/lib/components/detail/HoursSection';
+import { LocationSection } from '@/lib/components/detail/LocationSection';
+import { PlaceHeading } from '@/lib/components/detail/PlaceHeading';
+import { SummarySection } from '@/lib/components/detail/SummarySection';
+import { VisitFacts } from '@/lib/components/detail/VisitFacts';
+import { MissingPlaceState } from '@/lib/components/place/MissingPlaceState';
+import { ReviewSection } from '@/lib/components/reviews/ReviewSection';
+import { usePlaceDetail } from '@/lib/hooks/usePlaceDetail';
+
+export default function PlaceDetailScreen() {
+  const { placeId } = useLocalSearchParams<{ placeId: string }>();
+  const state = usePlaceDetail(placeId);
+  const { status, place, detail, retry } = state;
+  if (!place) return status === 'loading' ? <DetailSkeleton /> : <MissingPlaceState {...state} />;
+
+  const isOperational = place.businessStatus === 'operational';
+
+  // What a card lacks comes last, so that nothing moves when `detail` arrives.
+  return (
+    <DetailLayout key={placeId} place={place} detail={detail}>
+      <PlaceHeading place={place} priceLevel={detail?.priceLevel} />
+      <ClosureBanner businessStatus={place.businessStatus} />
+      <OfflineBanner hasDetail={detail !== undefined} />
+      {isOperational && <VisitFacts place={place} />}
+      <DietSection place={place} />
+      {status === 'loading' && <SectionsSkeleton />}
+      {status === 'error' && <PartialErrorBanner onRetry={retry} />}
+      {detail && (
+        <>
+          <ContactButtons detail={detail} />
+          <SummarySection summary={detail.summary} />
+          <ReviewSection detail={detail} />
+          {isOperational && <HoursSection detail={detail} />}
+          <LocationSection detail={detail} />
+        </>
+      )}
+      <Attributions attributions={detail?.attributions} />
+    </DetailLayout>
+  );
+}

@@ -1,0 +1,14 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+
+import { PhotoViewer } from '@/lib/components/photos/PhotoViewer';
+import { usePlaceDetail } from '@/lib/hooks/usePlaceDetail';
+import { getPlacePath } from '@/lib/utils/navigation';
+
+export default function PhotosScreen() {
+  const { placeId, index } = useLocalSearchParams<{ placeId: string; index?: string }>();
+  const { detail } = usePlaceDetail(placeId);
+  // Only a link gets here before Restaurant Detail has loaded the photos.
+  if (!detail?.photos.length) return <Redirect href={getPlacePath(placeId)} />;
+
+  return <PhotoViewer photos={detail.photos} initialIndex={Number(index)} />;
+}

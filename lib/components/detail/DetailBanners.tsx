@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Place } from '@/lib/api/schema';
+import { Banner, Button } from '@/lib/components/ui';
+import { useIsOnline } from '@/lib/hooks/useIsOnline';
+
+export function ClosureBanner({ businessStatus }: Pick<Place, 'businessStatus'>) {
+  const { t } = useTranslation();
+  if (businessStatus === 'operational') return null;
+  const kind = businessStatus === 'closed_temporarily' ? 'closedTemporarily' : 'closedPermanently';
+
+  return (
+    <Banner
+      icon="store-off-outline"
+      tone="danger"
+      title={t(`place.status.${kind}`)}
+      message={t(`detail.closure.${kind}`)}
+    />
+  );
+}
+
+export function OfflineBanner({ hasDetail }: { hasDetail: boolean }) {
+  const { t } = useTranslation();
+  if (useIsOnline()) return null;
+
+  return (
+    <Banner
+      icon="wifi-off"
+      title={t('common.offline')}
+      message={hasDetail ? t('detail.offline.withDetail') : t('detail.offline.withoutDetail')}
+    />
+  );
+}
+
+export function PartialErrorBanner({ onRetry }: { onRetry: () => void }) {
+  const { t } = useTranslation();
+
+  return (
+    <Banner
+      icon="cloud-alert"
+      title={t('detail.partialErrorTitle')}
+      action={
+        <Button
+          variant="text"
+          size="medium"
+          className="-mx-2 max-w-[45%]"
+          label={t('common.retry')}
+          onPress={onRetry}
+        />
+      }
+    />
+  );
+}

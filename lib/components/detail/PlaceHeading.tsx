@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Place } from '@/lib/api/schema';
+import { GoogleRating } from '@/lib/components/place/GoogleRating';
+import { Icon, Text } from '@/lib/components/ui';
+import { joinFacts } from '@/lib/utils/text';
+
+/** Levels 1 to 4. Words suit every currency, which repeated symbols do not. */
+const PRICE_LEVEL_KEYS = ['inexpensive', 'moderate', 'expensive', 'veryExpensive'] as const;
+
+interface PlaceHeadingProps {
+  place: Place;
+  priceLevel: number | undefined;
+}
+
+export function PlaceHeading({ place, priceLevel }: PlaceHeadingProps) {
+  const { t } = useTranslation();
+  const priceKey = priceLevel ? PRICE_LEVEL_KEYS[priceLevel - 1] : undefined;
+
+  return (
+    <View>
+      <Text role="heading" variant="heading">
+        {place.name}
+      </Text>
+      <Text selectable variant="small" color="muted">
+        {joinFacts([t(`cuisines.${place.cuisine}`), place.address || place.locality])}
+      </Text>
+      <View className="mt-2 flex-row flex-wrap items-center gap-x-4 gap-y-1">
+        <GoogleRating place={place} countFormat="long" />
+        {priceKey && (
+          <View className="flex-row items-center gap-1.5">
+            <Icon name="cash-multiple" size={16} color="muted" />
+            <Text variant="small" color="muted">
+              {t(`detail.priceLevel.${priceKey}`)}
+            </Text>
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}

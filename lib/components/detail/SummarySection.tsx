@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+
+import { Section, Text } from '@/lib/components/ui';
+
+export function SummarySection({ summary }: { summary: string | undefined }) {
+  const { t } = useTranslation();
+  if (!summary) return null;
+
+  return (
+    <Section title={t('detail.about')}>
+      <Text>{summary}</Text>
+    </Section>
+  );
+}

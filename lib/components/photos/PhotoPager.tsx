@@ -1,0 +1,68 @@
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type AccessibilityActionEvent, useWindowDimensions, View } from 'react-native';
+import {
+  Carousel,
+  type CarouselPanGesture,
+  type CarouselRef,
+} from 'react-native-reanimated-carousel';
+
+const SWIPE_THRESHOLD = 10;
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/** Leaves vertical drags to a scroll view, and two fingers to a pinch. */
+function configurePanGesture(gesture: CarouselPanGesture) {
+  gesture.activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD]).maxPointers(1);
+}
+
+interface PhotoPagerProps {
+  urls: string[];
+  index: number;
+  height: number;
+  renderPhoto: (url: string) => ReactElement;
+  onIndexChange: (index: number) => void;
+}
+
+/** Pages through photos at the window's width. Screen readers adjust it like a slider. */
+export function PhotoPager({ urls, index, height, renderPhoto, onIndexChange }: PhotoPagerProps) {
+  const { t } = useTranslation();
+  const { width } = useWindowDimensions();
+  const carouselRef = useRef<CarouselRef>(null);
+  // The provider bills each photo, so neighbours load only once the user starts paging.
+  const [hasPaged, setHasPaged] = useState(false);
+
+  useEffect(() => {
+    const carousel = carouselRef.current;
+    if (carousel?.getCurrentIndex() !== index) carousel?.scrollTo({ index, animated: true });
+  }, [index]);
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
+    const nextIndex = nativeEvent.actionName === 'increment' ? index + 1 : index - 1;
+    if (nextIndex in urls) onIndexChange(nextIndex);
+  }
+
+  return (
+    <View
+      accessible
+      // `role="slider"` does not set the adjustable trait on iOS.
+      accessibilityRole="adjustable"
+      aria-label={t('photos.title')}
+      aria-valuetext={t('photos.position', { position: index + 1, photoCount: urls.length })}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={handleAccessibilityAction}
+    >
+      <Carousel
+        ref={carouselRef}
+        data={urls}
+        defaultIndex={index}
+        renderWindowSize={hasPaged ? 2 : 1}
+        overscrollEnabled={false}
+        style={{ width, height }}
+        renderItem={({ item }) => renderPhoto(item)}
+        onConfigurePanGesture={configurePanGesture}
+        onScrollStart={() => setHasPaged(true)}
+        onSnapToItem={onIndexChange}
+      />
+    </View>
+  );
+}
