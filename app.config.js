@@ -15,5 +15,15 @@ function readReleaseSetting(name) {
 /** Adds the settings that come from the environment to app.json. See .env.example. */
 module.exports = ({ config }) => ({
   ...config,
+  plugins: [
+    ...config.plugins,
+    [
+      'react-native-maps',
+      {
+        androidGoogleMapsApiKey: readReleaseSetting('GOOGLE_MAPS_ANDROID_API_KEY'),
+        iosGoogleMapsApiKey: readReleaseSetting('GOOGLE_MAPS_IOS_API_KEY'),
+      },
+    ],
+  ],
   extra: { ...config.extra, serverUrl: readReleaseSetting('SERVER_URL') },
 });

@@ -23,6 +23,11 @@ export function stubRoutes({
   server.onGet('/directions').reply(({ params }) => [200, { route: { walk, drive }[params.mode] }]);
 }
 
+/** Leaves the GET requests for `url` unanswered. */
+export function stallRequests(url) {
+  server.onGet(url).reply(() => new Promise(() => {}));
+}
+
 export function getRequests(url) {
   return server.history.filter((request) => request.url === url);
 }

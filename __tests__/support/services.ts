@@ -1,6 +1,8 @@
 import { act } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
+import { DeviceMapView } from '@/lib/services/map/DeviceMapView';
+
 import { PARIS } from './builders';
 import { SERVER_URL } from './server';
 
@@ -32,6 +34,7 @@ beforeEach(() => {
       getPosition: jest.fn().mockResolvedValue(PARIS),
       openSettings: jest.fn(),
     },
+    MapView: DeviceMapView,
   });
 });
 

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configureGlobal } from 'fast-check';
+import { UIManager } from 'react-native';
 
 import { resetStores } from './stores';
 
@@ -10,6 +11,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({ default: {} }));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 // expo-router's test helper installs Reanimated's mock, which lacks this hook.
 jest.mock('react-native-reanimated/mock', () => ({
@@ -27,6 +29,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 1000 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
+
+// On iOS, react-native-maps has no markers unless the build includes Google's map.
+UIManager.hasViewManagerConfig.mockImplementation((name) => name === 'AIRGoogleMap');
 
 configureGlobal({ seed: 1, numRuns: 200 });
 

@@ -1,11 +1,14 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { AreaButton } from '@/lib/components/explore/AreaButton';
 import { DietChips } from '@/lib/components/explore/DietChips';
 import { DietOverrideBar } from '@/lib/components/explore/DietOverrideBar';
 import { FilterChips } from '@/lib/components/explore/FilterChips';
+import { ResultMap } from '@/lib/components/explore/ResultMap';
 import { SearchBanner } from '@/lib/components/explore/SearchBanner';
 import { SearchContent } from '@/lib/components/explore/SearchContent';
+import { type ViewMode, ViewToggle } from '@/lib/components/explore/ViewToggle';
 import { Screen } from '@/lib/components/ui';
 import { useIsOnline } from '@/lib/hooks/useIsOnline';
 import { usePlaceSearch } from '@/lib/hooks/usePlaceSearch';
@@ -15,19 +18,35 @@ export default function ExploreScreen() {
   const placeSearch = usePlaceSearch();
   const selectedArea = useExploreStore((state) => state.area);
   const isOffline = !useIsOnline();
+  const [viewMode, setViewMode] = useState<ViewMode>('list');
+
+  const banners = (
+    <>
+      {!isOffline && <DietOverrideBar />}
+      <SearchBanner {...placeSearch} />
+    </>
+  );
 
   return (
     <Screen hasTabBar>
       <View className="flex-row items-center justify-between gap-3 px-gutter pb-1.5 pt-3">
         <AreaButton area={placeSearch.state.search?.area ?? selectedArea} disabled={isOffline} />
+        <ViewToggle value={viewMode} onChange={setViewMode} />
       </View>
       <DietChips disabled={isOffline} />
       <FilterChips disabled={isOffline} />
-      {!isOffline && <DietOverrideBar />}
-      <SearchBanner {...placeSearch} />
-      <View className="flex-1 overflow-hidden">
-        <SearchContent {...placeSearch} />
-      </View>
+      {viewMode === 'map' && placeSearch.center ? (
+        <View className="mt-1.5 flex-1">
+          <ResultMap {...placeSearch} center={placeSearch.center} banners={banners} />
+        </View>
+      ) : (
+        <>
+          {banners}
+          <View className="flex-1 overflow-hidden">
+            <SearchContent {...placeSearch} />
+          </View>
+        </>
+      )}
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { getDevServerUrl } from '../serverUrl';
 import { browserConnectivity } from './browserConnectivity';
 import { browserLinks } from './browserLinks';
 import { browserLocation } from './browserLocation';
+import { PreviewMapView } from './map/PreviewMapView';
 
 registerApp({
   // The browser tests store the address of their own server under this key.
@@ -11,4 +12,5 @@ registerApp({
   connectivity: browserConnectivity,
   links: browserLinks,
   location: browserLocation,
+  MapView: PreviewMapView,
 });

@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { isUnreachableError } from '@/lib/api/errors';
+import type { Coordinates } from '@/lib/api/schema';
 import { type CompletedSearch, findLastSearch, getSearchQuery } from '@/lib/queries/searchQuery';
 import { useServices } from '@/lib/services/services';
 import { useExploreStore } from '@/lib/stores/exploreStore';
@@ -22,6 +23,8 @@ export type SearchState =
 
 export interface PlaceSearch {
   state: SearchState;
+  /** The centre of the search in `state`, or else of the requested one. Null without a position. */
+  center: Coordinates | null;
   isFetching: boolean;
   refresh: () => Promise<void>;
 }
@@ -59,5 +62,6 @@ export function usePlaceSearch(): PlaceSearch {
     if (center && isOnline) await refetch();
   }
 
-  return { state: getState(), isFetching, refresh };
+  const state = getState();
+  return { state, center: state.search?.center ?? center, isFetching, refresh };
 }

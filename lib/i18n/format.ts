@@ -1,10 +1,11 @@
 import type { Day } from 'date-fns';
-import { minutesInHour, secondsInMinute } from 'date-fns/constants';
+import { minutesInHour } from 'date-fns/constants';
 import { formatDistance as formatTimeDistance } from 'date-fns/formatDistance';
 import { enUS } from 'date-fns/locale/en-US';
 
 import type { Diet } from '@/lib/api/schema';
 import { convertDistance, type Units } from '@/lib/utils/distance';
+import { getTravelMinutes } from '@/lib/utils/route';
 
 import { i18n } from '.';
 
@@ -13,9 +14,8 @@ export function formatDistance(distanceM: number, units: Units): string {
   return i18n.t(`common.distance.${unit}`, { value });
 }
 
-/** Formats a travel time to the nearest minute, and never as less than one. */
 export function formatDuration(durationSeconds: number): string {
-  const totalMinutes = Math.max(1, Math.round(durationSeconds / secondsInMinute));
+  const totalMinutes = getTravelMinutes(durationSeconds);
   const hours = Math.floor(totalMinutes / minutesInHour);
   const minutes = totalMinutes % minutesInHour;
   if (hours === 0) return i18n.t('common.duration.minutes', { minutes });

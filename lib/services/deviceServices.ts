@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { deviceConnectivity } from './connectivity';
 import { deviceLinks } from './links';
 import { deviceLocation } from './location';
+import { DeviceMapView } from './map/DeviceMapView';
 import type { Services } from './services';
 
 export const deviceServices: Services = {
@@ -10,4 +11,5 @@ export const deviceServices: Services = {
   connectivity: deviceConnectivity,
   links: deviceLinks,
   location: deviceLocation,
+  MapView: DeviceMapView,
 };

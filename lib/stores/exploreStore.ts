@@ -6,10 +6,14 @@ import { hasSameDiets } from '@/lib/utils/diets';
 import { usePreferencesStore } from './preferencesStore';
 import { addRecentCity } from './recentCitiesStore';
 
-export type SearchArea = { kind: 'device' } | { kind: 'city'; name: string; center: Coordinates };
+type NamedArea = { kind: 'device' } | { kind: 'city'; name: string; center: Coordinates };
+export type SearchArea = NamedArea | { kind: 'map'; center: Coordinates };
 
 interface ExploreState {
+  /** Each selection makes a new object, by which the map knows to move its camera. */
   area: SearchArea;
+  /** The device or city area that was selected last. Recentring the map returns to it. */
+  namedArea: NamedArea;
   /** The diet chips while they differ from the saved diets, else null. */
   dietOverride: Diet[] | null;
 }
@@ -17,6 +21,7 @@ interface ExploreState {
 /** Not persisted: each start searches near the device, for the saved diets. */
 export const useExploreStore = create<ExploreState>(() => ({
   area: { kind: 'device' },
+  namedArea: { kind: 'device' },
   dietOverride: null,
 }));
 
@@ -35,14 +40,26 @@ export function resetActiveDiets(): void {
   useExploreStore.setState({ dietOverride: null });
 }
 
+function selectNamedArea(area: NamedArea): void {
+  useExploreStore.setState({ area, namedArea: area });
+}
+
 export function selectCity(city: City): void {
   const { name, lat, lng } = city;
-  useExploreStore.setState({ area: { kind: 'city', name, center: { lat, lng } } });
+  selectNamedArea({ kind: 'city', name, center: { lat, lng } });
   addRecentCity(city);
 }
 
 export function selectDeviceArea(): void {
-  useExploreStore.setState({ area: { kind: 'device' } });
+  selectNamedArea({ kind: 'device' });
+}
+
+export function selectMapArea(center: Coordinates): void {
+  useExploreStore.setState({ area: { kind: 'map', center } });
+}
+
+export function restoreNamedArea(): void {
+  selectNamedArea({ ...useExploreStore.getState().namedArea });
 }
 
 // An override must never hide a diet that the user has saved since.

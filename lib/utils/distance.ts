@@ -8,7 +8,7 @@ const METERS_PER_FOOT = 0.3048;
 /** Regions whose road signs give distances in miles. */
 const MILE_REGION_CODES = ['US', 'GB', 'LR', 'MM'];
 
-const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
+export const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
 const roundToTens = (value: number) => Math.max(10, Math.round(value / 10) * 10);
 const roundToTenths = (value: number) => Math.round(value * 10) / 10;
 

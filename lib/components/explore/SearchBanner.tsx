@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button } from '@/lib/components/ui';
+import { Banner } from '@/lib/components/ui';
 import { useIsOnline } from '@/lib/hooks/useIsOnline';
 import { useNow } from '@/lib/hooks/useNow';
 import type { PlaceSearch } from '@/lib/hooks/usePlaceSearch';
 import { formatAge, formatDietList } from '@/lib/i18n/format';
 
 import { getAreaName } from './AreaButton';
+import { BannerButton } from './BannerButton';
 
-const MARGIN_CLASSES = 'mx-gutter my-1';
+export const BANNER_MARGIN_CLASSES = 'mx-gutter my-1';
 
 /** Says why the results on screen may be old or incomplete. */
 export function SearchBanner({ state: { status, search }, isFetching, refresh }: PlaceSearch) {
@@ -17,14 +18,7 @@ export function SearchBanner({ state: { status, search }, isFetching, refresh }:
   const now = useNow();
 
   const renderRefreshButton = (label: string) => (
-    <Button
-      variant="text"
-      size="medium"
-      label={label}
-      isLoading={isFetching}
-      className="-mx-2 max-w-[45%]"
-      onPress={refresh}
-    />
+    <BannerButton label={label} isLoading={isFetching} onPress={refresh} />
   );
 
   if (status === 'cached') {
@@ -38,7 +32,7 @@ export function SearchBanner({ state: { status, search }, isFetching, refresh }:
           age: formatAge(search.completedAt, now),
         })}
         action={isOnline && renderRefreshButton(t('common.retry'))}
-        className={MARGIN_CLASSES}
+        className={BANNER_MARGIN_CLASSES}
       />
     );
   }
@@ -50,7 +44,7 @@ export function SearchBanner({ state: { status, search }, isFetching, refresh }:
         title={t('explore.stale.title')}
         message={t('explore.stale.message')}
         action={renderRefreshButton(t('common.retry'))}
-        className={MARGIN_CLASSES}
+        className={BANNER_MARGIN_CLASSES}
       />
     );
   }
@@ -62,7 +56,7 @@ export function SearchBanner({ state: { status, search }, isFetching, refresh }:
         tone="accent"
         title={t('explore.partial.message')}
         action={renderRefreshButton(t('explore.partial.action'))}
-        className={MARGIN_CLASSES}
+        className={BANNER_MARGIN_CLASSES}
       />
     );
   }

@@ -18,6 +18,8 @@ interface SegmentedControlProps<Value> {
   label: string;
   segments: Segment<Value>[];
   value: Value;
+  /** Leaves the segments' labels to screen readers. */
+  isIconOnly?: boolean;
   onChange: (value: Value) => void;
 }
 
@@ -25,6 +27,7 @@ export function SegmentedControl<Value extends string>({
   label,
   segments,
   value,
+  isIconOnly = false,
   onChange,
 }: SegmentedControlProps<Value>) {
   return (
@@ -38,7 +41,7 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-label={segment.label}
             aria-checked={isSelected}
-            className="min-h-11 shrink grow py-[3px]"
+            className="min-h-11 min-w-11 shrink grow py-[3px]"
             onPress={() => onChange(segment.value)}
           >
             <View
@@ -47,10 +50,14 @@ export function SegmentedControl<Value extends string>({
                 isSelected ? 'bg-selected' : 'bg-raised',
               )}
             >
-              {segment.icon && <Icon name={segment.icon} size={16} color={color} />}
-              <Text variant="smallStrong" color={color} className="shrink text-center">
-                {segment.label}
-              </Text>
+              {segment.icon && (
+                <Icon name={segment.icon} size={isIconOnly ? 20 : 16} color={color} />
+              )}
+              {!isIconOnly && (
+                <Text variant="smallStrong" color={color} className="shrink text-center">
+                  {segment.label}
+                </Text>
+              )}
             </View>
           </Touchable>
         );

@@ -1,0 +1,7 @@
+import type { ComponentProps } from 'react';
+
+import { Button } from '@/lib/components/ui';
+
+export function BannerButton(props: ComponentProps<typeof Button>) {
+  return <Button variant="text" size="medium" className="-mx-2 max-w-[45%]" {...props} />;
+}

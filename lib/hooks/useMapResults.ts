@@ -1,0 +1,33 @@
+import { useMemo, useState } from 'react';
+
+import type { Coordinates, NearbyPlace } from '@/lib/api/schema';
+import type { MapCircle } from '@/lib/services/map/types';
+import { getDistanceM } from '@/lib/utils/distance';
+import { matchesFilter } from '@/lib/utils/searchFilter';
+
+import type { SearchState } from './usePlaceSearch';
+import { useSearchFilter } from './useSearchFilter';
+
+interface MapResults {
+  places: NearbyPlace[];
+  circle?: MapCircle;
+}
+
+/** Returns what the map draws. While a search loads, the earlier pins that still match remain. */
+export function useMapResults({ status, search }: SearchState, center: Coordinates): MapResults {
+  const filter = useSearchFilter();
+  const [lastSearch, setLastSearch] = useState(search);
+  if (status !== 'loading' && search !== lastSearch) setLastSearch(search);
+
+  return useMemo(() => {
+    if (!lastSearch) return { places: [] };
+    const { places, radiusM } = lastSearch;
+    const isStillMatch = (place: NearbyPlace) =>
+      matchesFilter(place, filter) && getDistanceM(center, place) <= radiusM;
+
+    return {
+      places: status === 'loading' ? places.filter(isStillMatch) : places,
+      circle: { center, radiusM },
+    };
+  }, [lastSearch, status, filter, center]);
+}
