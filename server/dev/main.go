@@ -13,6 +13,8 @@ import (
 
 	"github.com/caarlos0/env/v11"
 
+	"sumac/dev/fakeidentity"
+	"sumac/dev/sandboxbilling"
 	"sumac/internal/app"
 	"sumac/internal/config"
 )
@@ -49,6 +51,13 @@ func runServer(ctx context.Context, environment map[string]string, options flags
 		return err
 	}
 	defer source.stop()
+	stopRedis, err := startRedis(environment)
+	if err != nil {
+		return err
+	}
+	defer stopRedis()
+	identityProvider := fakeidentity.Start(environment, time.Now)
+	defer identityProvider.Close()
 
 	settings, err := config.Load(environment)
 	if err != nil {
@@ -63,5 +72,17 @@ func runServer(ctx context.Context, environment map[string]string, options flags
 		return err
 	}
 	logger.InfoContext(ctx, "database ready", "place_source", source.id)
-	return app.Run(ctx, settings, app.Options{Logger: logger, Now: time.Now})
+
+	application, err := app.New(ctx, settings, app.Options{
+		Logger:            logger,
+		Now:               time.Now,
+		IdentityEndpoints: identityProvider.Endpoints,
+		ReceiptVerifier:   sandboxbilling.Verifier{Now: time.Now},
+	})
+	if err != nil {
+		return err
+	}
+	defer application.Close()
+	identityProvider.RegisterRoutes(application.Router)
+	return application.ListenAndServe(ctx, settings.ListenAddress)
 }

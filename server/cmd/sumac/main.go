@@ -13,8 +13,10 @@ import (
 	"github.com/caarlos0/env/v11"
 
 	"sumac/internal/app"
+	"sumac/internal/billing"
 	"sumac/internal/config"
 	"sumac/internal/database"
+	"sumac/internal/identity"
 )
 
 const usage = `Usage: sumac <command>
@@ -55,7 +57,17 @@ func runCommand(run command) error {
 }
 
 func runServer(ctx context.Context, settings config.Config, logger *slog.Logger) error {
-	return app.Run(ctx, settings, app.Options{Logger: logger, Now: time.Now})
+	application, err := app.New(ctx, settings, app.Options{
+		Logger:            logger,
+		Now:               time.Now,
+		IdentityEndpoints: identity.ProductionEndpoints,
+		ReceiptVerifier:   billing.RejectingVerifier{},
+	})
+	if err != nil {
+		return err
+	}
+	defer application.Close()
+	return application.ListenAndServe(ctx, settings.ListenAddress)
 }
 
 func runMigrations(ctx context.Context, settings config.Config, logger *slog.Logger) error {

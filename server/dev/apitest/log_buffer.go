@@ -3,6 +3,10 @@ package apitest
 import (
 	"strings"
 	"sync"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/require"
 )
 
 // LogBuffer collects a server's log. It is safe for concurrent use.
@@ -23,4 +27,11 @@ func (b *LogBuffer) String() string {
 	b.mutex.Lock()
 	defer b.mutex.Unlock()
 	return b.text.String()
+}
+
+// WaitForText returns once the log contains text.
+func (b *LogBuffer) WaitForText(tb testing.TB, text string) {
+	tb.Helper()
+	require.Eventually(tb, func() bool { return strings.Contains(b.String(), text) },
+		WaitTimeout, 5*time.Millisecond, "log lacks %q", text)
 }

@@ -46,10 +46,15 @@ func (s *Server) Send(tb testing.TB, request *http.Request) Response {
 	return response
 }
 
+// Getter is a Server, which sends requests signed out, or a Client.
+type Getter interface {
+	Get(tb testing.TB, target string) Response
+}
+
 // GetJSON sends a GET request for target, requires a 200 and returns the decoded body.
-func GetJSON[Body any](tb testing.TB, server *Server, target string) Body {
+func GetJSON[Body any](tb testing.TB, getter Getter, target string) Body {
 	tb.Helper()
-	return DecodeJSON[Body](tb, server.Get(tb, target), http.StatusOK)
+	return DecodeJSON[Body](tb, getter.Get(tb, target), http.StatusOK)
 }
 
 // DecodeJSON requires expectedStatus and returns the decoded body of response.

@@ -1,8 +1,9 @@
-// Package apitest starts the real server for a test, on its own database and with the Google
-// stand-in, and checks every response against openapi.yaml.
+// Package apitest starts the real server for a test, on its own database and with its own
+// stand-ins, and checks every response against openapi.yaml.
 package apitest
 
 import (
+	"cmp"
 	"log/slog"
 	"maps"
 	"net/http"
@@ -11,10 +12,14 @@ import (
 	"testing"
 	"time"
 
+	"github.com/alicebob/miniredis/v2"
 	"github.com/stretchr/testify/require"
 
 	"sumac/dev/fakegoogle"
+	"sumac/dev/fakeidentity"
+	"sumac/dev/sandboxbilling"
 	"sumac/internal/app"
+	"sumac/internal/billing"
 	"sumac/internal/config"
 	"sumac/internal/database/databasetest"
 )
@@ -31,6 +36,8 @@ type Options struct {
 	Places []fakegoogle.Place
 	// Environment overrides settings by variable name.
 	Environment map[string]string
+	// ReceiptVerifier replaces the sandbox's.
+	ReceiptVerifier billing.Verifier
 }
 
 // Server is a running test server and its stand-ins.
@@ -38,9 +45,14 @@ type Server struct {
 	App         *app.App
 	Catalog     *fakegoogle.FixedCatalog
 	Google      *fakegoogle.Server
+	Identity    *fakeidentity.Server
+	Redis       *miniredis.Miniredis
 	Clock       *Clock
 	Log         *LogBuffer
 	DatabaseURL string
+
+	settings        config.Config
+	receiptVerifier billing.Verifier
 }
 
 // StartServer returns a server that stops when the test ends.
@@ -48,38 +60,56 @@ func StartServer(tb testing.TB, options Options) *Server {
 	tb.Helper()
 	server := &Server{
 		Catalog:     fakegoogle.NewFixedCatalog(options.Places...),
+		Redis:       miniredis.RunT(tb),
 		Clock:       &Clock{now: StartTime},
 		Log:         &LogBuffer{},
 		DatabaseURL: databasetest.Create(tb),
 	}
 	server.Google = fakegoogle.New(server.Catalog)
 	server.Google.Now = server.Clock.Now
+	server.receiptVerifier = cmp.Or[billing.Verifier](options.ReceiptVerifier, sandboxbilling.Verifier{Now: server.Clock.Now})
 
 	environment := map[string]string{
 		"DATABASE_URL":             server.DatabaseURL,
 		"DATABASE_MAX_CONNECTIONS": strconv.Itoa(databasetest.MaxConnections),
+		"REDIS_URL":                "redis://" + server.Redis.Addr(),
 		"PUBLIC_URL":               PublicURL,
 		"RATE_LIMIT_PER_MINUTE":    "1000000",
 		"SIGNING_SECRET":           "signing-secret-of-the-test-server",
 		"GOOGLE_MAPS_API_KEY":      fakegoogle.APIKey,
 		"GOOGLE_MAPS_BASE_URL":     serveOnLoopback(tb, server.Google),
 	}
+	server.Identity = fakeidentity.Start(environment, server.Clock.Now)
+	tb.Cleanup(server.Identity.Close)
 	maps.Copy(environment, options.Environment)
-	settings, err := config.Load(environment)
-	require.NoError(tb, err)
 
-	server.App, err = app.New(tb.Context(), settings, app.Options{
-		Logger: slog.New(slog.NewTextHandler(server.Log, nil)),
-		Now:    server.Clock.Now,
+	var err error
+	server.settings, err = config.Load(environment)
+	require.NoError(tb, err)
+	return server.StartInstance(tb)
+}
+
+// StartInstance returns another instance with the same settings, database, clock and stand-ins.
+func (s *Server) StartInstance(tb testing.TB) *Server {
+	tb.Helper()
+	instance := *s
+	instance.Log = &LogBuffer{}
+
+	var err error
+	instance.App, err = app.New(tb.Context(), s.settings, app.Options{
+		Logger:            slog.New(slog.NewTextHandler(instance.Log, nil)),
+		Now:               s.Clock.Now,
+		IdentityEndpoints: s.Identity.Endpoints,
+		ReceiptVerifier:   s.receiptVerifier,
 	})
 	require.NoError(tb, err)
 	tb.Cleanup(func() {
 		if tb.Failed() {
-			tb.Logf("server log:\n%s", server.Log)
+			tb.Logf("server log:\n%s", instance.Log)
 		}
-		require.NoError(tb, server.App.Close())
+		require.NoError(tb, instance.App.Close())
 	})
-	return server
+	return &instance
 }
 
 func serveOnLoopback(tb testing.TB, handler http.Handler) string {

@@ -12,13 +12,7 @@ compatibility:
 output-options:
   name-normalizer: ToCamelCaseWithInitialisms
   skip-prune: true
-  # Tags of openapi.yaml that the server does not implement, one a line.
+  # Tags of openapi.yaml that have no generated handler, one a line.
   exclude-tags:
     - callback
     - live
-    - lookup
-    - auth
-    - account
-    - preferences
-    - favorites
-    - billing

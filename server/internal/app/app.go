@@ -7,18 +7,26 @@ import (
 	"database/sql"
 	"errors"
 	"log/slog"
+	"sync"
 	"time"
 
 	"github.com/gin-gonic/gin"
+	"github.com/redis/go-redis/v9"
 
+	"sumac/internal/billing"
 	"sumac/internal/config"
 	"sumac/internal/database"
+	"sumac/internal/identity"
+	"sumac/internal/live"
+	"sumac/internal/pubsub"
 )
 
 // Options holds what an entry point supplies besides the settings.
 type Options struct {
-	Logger *slog.Logger
-	Now    func() time.Time
+	Logger            *slog.Logger
+	Now               func() time.Time
+	IdentityEndpoints identity.Endpoints
+	ReceiptVerifier   billing.Verifier
 }
 
 // App is the wired server.
@@ -26,8 +34,13 @@ type App struct {
 	// Router serves every route. An entry point may add its own before calling Serve.
 	Router *gin.Engine
 
-	logger *slog.Logger
-	pool   *sql.DB
+	logger    *slog.Logger
+	pool      *sql.DB
+	redis     *redis.Client
+	hub       *pubsub.Hub
+	relay     *pubsub.Relay
+	sockets   *live.Server
+	closeOnce sync.Once
 }
 
 // New connects to the database and builds every component. The caller must call Close.
@@ -36,14 +49,29 @@ func New(ctx context.Context, settings config.Config, options Options) (*App, er
 	if err != nil {
 		return nil, err
 	}
-	router, err := buildRouter(settings, options, pool)
+	redisClient, err := database.NewRedisClient(settings.RedisURL)
 	if err != nil {
 		return nil, errors.Join(err, pool.Close())
 	}
-	return &App{Router: router, logger: options.Logger, pool: pool}, nil
+
+	application := &App{logger: options.Logger, pool: pool, redis: redisClient, hub: pubsub.NewHub()}
+	application.relay = pubsub.StartRelay(application.hub, redisClient, options.Logger)
+	if err := application.wireServices(settings, options); err != nil {
+		return nil, errors.Join(err, application.closeConnections())
+	}
+	return application, nil
 }
 
-// Close releases the database connections.
-func (a *App) Close() error {
-	return a.pool.Close()
+// Close closes the sockets, then the connections to Redis and PostgreSQL. Later calls do nothing.
+func (a *App) Close() (err error) {
+	a.closeOnce.Do(func() {
+		a.sockets.Close()
+		err = a.closeConnections()
+	})
+	return err
+}
+
+func (a *App) closeConnections() error {
+	a.relay.Close()
+	return errors.Join(a.redis.Close(), a.pool.Close())
 }

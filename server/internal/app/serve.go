@@ -7,8 +7,6 @@ import (
 	"net"
 	"net/http"
 	"time"
-
-	"sumac/internal/config"
 )
 
 const (
@@ -20,19 +18,13 @@ const (
 	maxHeaderBytes  = 32 << 10
 )
 
-// Run builds the server and serves on settings.ListenAddress until ctx is cancelled.
-func Run(ctx context.Context, settings config.Config, options Options) error {
-	application, err := New(ctx, settings, options)
-	if err != nil {
-		return err
-	}
-	defer application.Close()
-
-	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", settings.ListenAddress)
+// ListenAndServe is Serve on a new TCP listener at listenAddress.
+func (a *App) ListenAndServe(ctx context.Context, listenAddress string) error {
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", listenAddress)
 	if err != nil {
 		return fmt.Errorf("bind LISTEN_ADDRESS: %w", err)
 	}
-	return application.Serve(ctx, listener)
+	return a.Serve(ctx, listener)
 }
 
 // Serve accepts connections on listener until ctx is cancelled, then waits for active requests.
@@ -46,6 +38,8 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 		MaxHeaderBytes:    maxHeaderBytes,
 		ErrorLog:          slog.NewLogLogger(a.logger.Handler(), slog.LevelWarn),
 	}
+	// Closing the sockets first lets their clients move to another instance while requests finish.
+	server.RegisterOnShutdown(a.sockets.Close)
 	serveErr := make(chan error, 1)
 	go func() { serveErr <- server.Serve(listener) }()
 	a.logger.InfoContext(ctx, "server listening", "address", listener.Addr().String())

@@ -7,6 +7,7 @@ import (
 	"testing"
 
 	"github.com/gin-gonic/gin"
+	"github.com/gorilla/websocket"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"golang.org/x/sync/errgroup"
@@ -37,6 +38,19 @@ func TestShutdownLetsAnActiveRequestFinish(t *testing.T) {
 	defer response.Body.Close()
 	assert.Equal(t, http.StatusNoContent, response.StatusCode)
 	assert.NoError(t, group.Wait())
+}
+
+func TestShutdownClosesSocketsAndRefusesNewOnes(t *testing.T) {
+	server := apitest.StartServer(t, apitest.Options{})
+	socket := server.OpenSocket(t)
+	ctx, startShutdown := context.WithCancel(t.Context())
+
+	startShutdown()
+	require.NoError(t, server.App.ListenAndServe(ctx, "127.0.0.1:0"))
+
+	socket.RequireClose(t, websocket.CloseGoingAway)
+	_, status := server.DialSocket(t)
+	assert.Equal(t, http.StatusServiceUnavailable, status)
 }
 
 // notifyingListener signals the start of a shutdown, which closes the listener first.

@@ -1,28 +1,35 @@
 package app
 
 import (
-	"database/sql"
-
-	"github.com/gin-gonic/gin"
-
+	"sumac/internal/billing"
 	"sumac/internal/city"
 	"sumac/internal/config"
 	"sumac/internal/database"
 	"sumac/internal/directions"
+	"sumac/internal/favorite"
 	"sumac/internal/googlemaps"
 	"sumac/internal/httpapi"
+	"sumac/internal/live"
 	"sumac/internal/photo"
 	"sumac/internal/place"
+	"sumac/internal/preference"
 	"sumac/internal/search"
 	"sumac/internal/web"
 )
 
-// buildRouter constructs each service and passes it to the router.
-func buildRouter(settings config.Config, options Options, pool *sql.DB) (*gin.Engine, error) {
-	db, err := database.NewGORM(pool, options.Now)
+// wireServices constructs each service and passes it to the router.
+func (a *App) wireServices(settings config.Config, options Options) error {
+	db, err := database.NewGORM(a.pool, options.Now)
 	if err != nil {
-		return nil, err
+		return err
 	}
+	accounts, err := buildAccountService(settings, options, db)
+	if err != nil {
+		return err
+	}
+	socketLimits := live.Limits{MaxSockets: settings.MaxSockets, MaxSocketsPerAddress: settings.MaxSocketsPerAddress}
+	a.sockets = live.NewServer(a.hub, accounts, socketLimits, options.Logger)
+
 	provider := googlemaps.NewClient(googlemaps.Config{
 		APIKey:  settings.GoogleMapsAPIKey,
 		BaseURL: settings.GoogleMapsBaseURL,
@@ -31,16 +38,23 @@ func buildRouter(settings config.Config, options Options, pool *sql.DB) (*gin.En
 	photoSigner := photo.NewSigner(settings.SigningSecret)
 	searchConfig := search.Config{Freshness: settings.PlaceFreshness, MaxRounds: settings.SearchMaxRounds}
 
-	return httpapi.NewRouter(settings, httpapi.Dependencies{
+	a.Router, err = httpapi.NewRouter(settings, httpapi.Dependencies{
 		Logger:      options.Logger,
 		Now:         options.Now,
-		Pool:        pool,
+		Pool:        a.pool,
+		Accounts:    accounts,
+		Billing:     billing.NewService(db, options.ReceiptVerifier),
 		Cities:      city.NewService(provider),
 		Directions:  directions.NewService(places, provider),
+		Favorites:   favorite.NewStore(db),
+		Notifier:    live.NewNotifier(a.relay),
 		Photos:      photo.NewService(places, provider),
 		PhotoSigner: photoSigner,
 		Places:      places,
+		Preferences: preference.NewStore(db),
 		Search:      search.NewService(db, provider, searchConfig, options.Now, options.Logger),
 		Site:        &web.Site{Settings: settings, Now: options.Now, Places: places, PhotoSigner: photoSigner},
+		Sockets:     a.sockets,
 	})
+	return err
 }

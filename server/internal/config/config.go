@@ -17,6 +17,7 @@ import (
 type Config struct {
 	DatabaseURL            string `env:"DATABASE_URL"`
 	DatabaseMaxConnections int    `env:"DATABASE_MAX_CONNECTIONS" envDefault:"20"`
+	RedisURL               string `env:"REDIS_URL"`
 
 	ListenAddress      string   `env:"LISTEN_ADDRESS" envDefault:":8080"`
 	PublicURL          string   `env:"PUBLIC_URL"`
@@ -24,6 +25,15 @@ type Config struct {
 	TrustedProxies     []string `env:"TRUSTED_PROXIES"`
 	CORSAllowedOrigins []string `env:"CORS_ALLOWED_ORIGINS"`
 	SigningSecret      string   `env:"SIGNING_SECRET"`
+	SupportEmail       string   `env:"SUPPORT_EMAIL"`
+
+	MaxSockets           int `env:"MAX_SOCKETS" envDefault:"10000"`
+	MaxSocketsPerAddress int `env:"MAX_SOCKETS_PER_ADDRESS" envDefault:"100"`
+
+	GoogleClientIDs []string `env:"GOOGLE_CLIENT_IDS"`
+	AppleClientIDs  []string `env:"APPLE_CLIENT_IDS"`
+	AppleKeyID      string   `env:"APPLE_KEY_ID"`
+	ApplePrivateKey string   `env:"APPLE_PRIVATE_KEY"`
 
 	GoogleMapsAPIKey  string        `env:"GOOGLE_MAPS_API_KEY"`
 	GoogleMapsBaseURL string        `env:"GOOGLE_MAPS_BASE_URL"`

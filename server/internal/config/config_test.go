@@ -14,6 +14,7 @@ import (
 func loadWith(overrides map[string]string) (config.Config, error) {
 	environment := map[string]string{
 		"DATABASE_URL":        "postgres:///sumac",
+		"REDIS_URL":           "redis://redis.example",
 		"PUBLIC_URL":          "https://sumac.example",
 		"SIGNING_SECRET":      "0123456789abcdef0123456789abcdef",
 		"GOOGLE_MAPS_API_KEY": "key",
@@ -38,7 +39,7 @@ func TestLoadReportsEveryBadVariableAtOnce(t *testing.T) {
 
 	for _, expected := range []string{
 		"DATABASE_URL is not set", "PUBLIC_URL is not set", "SIGNING_SECRET is not set",
-		"GOOGLE_MAPS_API_KEY is not set", `SEARCH_MAX_ROUNDS is "many"`,
+		"REDIS_URL is not set", "GOOGLE_MAPS_API_KEY is not set", `SEARCH_MAX_ROUNDS is "many"`,
 	} {
 		assert.ErrorContains(t, err, expected)
 	}
@@ -56,6 +57,9 @@ func TestLoadNamesTheVariableAndItsValue(t *testing.T) {
 		"PLACE_FRESHNESS":           "1 day",
 		"APPLE_TEAM_ID":             "team",
 		"ANDROID_CERT_FINGERPRINTS": "AB:CD",
+		"SUPPORT_EMAIL":             "Help <help@sumac.example>",
+		"MAX_SOCKETS":               "0",
+		"GOOGLE_CLIENT_IDS":         "web,,ios",
 		"APP_STORE_URL":             "store.example",
 	} {
 		t.Run(variable, func(t *testing.T) {
@@ -68,9 +72,10 @@ func TestLoadNamesTheVariableAndItsValue(t *testing.T) {
 
 func TestLoadRefusesABadSecretWithoutEchoingIt(t *testing.T) {
 	for name, testCase := range map[string]struct{ variable, value string }{
-		"short secret":      {"SIGNING_SECRET", "hunter2-abcdefghij"},
-		"repetitive secret": {"SIGNING_SECRET", "hunter2hunter2hunter2hunter2hunter2"},
-		"malformed URL":     {"DATABASE_URL", "postgres://sumac:hunter2@host:port/sumac"},
+		"short secret":        {"SIGNING_SECRET", "hunter2-abcdefghij"},
+		"repetitive secret":   {"SIGNING_SECRET", "hunter2hunter2hunter2hunter2hunter2"},
+		"malformed Redis URL": {"REDIS_URL", "redis://:hunter2@host:port"},
+		"malformed URL":       {"DATABASE_URL", "postgres://sumac:hunter2@host:port/sumac"},
 	} {
 		t.Run(name, func(t *testing.T) {
 			_, err := loadWith(map[string]string{testCase.variable: testCase.value})
@@ -78,6 +83,14 @@ func TestLoadRefusesABadSecretWithoutEchoingIt(t *testing.T) {
 			require.ErrorContains(t, err, testCase.variable+" is invalid")
 			assert.NotContains(t, err.Error(), "hunter2")
 		})
+	}
+}
+
+func TestAppleSignInRequiresTheKeyThatRevokesTokens(t *testing.T) {
+	_, err := loadWith(map[string]string{"APPLE_CLIENT_IDS": "app.sumac.web"})
+
+	for _, variable := range []string{"APPLE_TEAM_ID", "APPLE_KEY_ID", "APPLE_PRIVATE_KEY"} {
+		assert.ErrorContains(t, err, variable+" is not set")
 	}
 }
 

@@ -2,25 +2,8 @@ package config
 
 import (
 	"fmt"
-	"net"
-	"net/netip"
-	"net/url"
-	"regexp"
 	"slices"
-	"strconv"
 	"strings"
-
-	"github.com/jackc/pgx/v5"
-)
-
-const (
-	minSecretLength        = 32
-	minSecretDistinctBytes = 10
-)
-
-var (
-	appleTeamIDPattern = regexp.MustCompile(`^[A-Z0-9]{10}$`)
-	fingerprintPattern = regexp.MustCompile(`^[0-9A-F]{2}(:[0-9A-F]{2}){31}$`)
 )
 
 // rule is the result of checking one variable.
@@ -40,9 +23,12 @@ func newSecretRule(variable string, isSatisfied bool, expected string) rule {
 }
 
 func (c Config) evaluateRules() []rule {
+	// Sign in with Apple needs the key, because account deletion must revoke its token.
+	hasAppleSignIn := len(c.AppleClientIDs) > 0
 	return []rule{
 		newSecretRule("DATABASE_URL", isDatabaseURL(c.DatabaseURL), "a PostgreSQL URL"),
 		newRule("DATABASE_MAX_CONNECTIONS", c.DatabaseMaxConnections > 0, "a positive integer"),
+		newSecretRule("REDIS_URL", isRedisURL(c.RedisURL), "a redis:// or rediss:// URL"),
 		newRule("LISTEN_ADDRESS", isListenAddress(c.ListenAddress), "host:port or :port"),
 		newRule("PUBLIC_URL", isOrigin(strings.TrimSuffix(c.PublicURL, "/")),
 			"an http or https URL without a path"),
@@ -53,12 +39,21 @@ func (c Config) evaluateRules() []rule {
 			"comma-separated origins, or *"),
 		newSecretRule("SIGNING_SECRET", isStrongSecret(c.SigningSecret),
 			"at least 32 random characters, as from `openssl rand -hex 32`"),
+		newRule("SUPPORT_EMAIL", c.SupportEmail == "" || isEmailAddress(c.SupportEmail), "an email address"),
+		newRule("MAX_SOCKETS", c.MaxSockets > 0, "a positive integer"),
+		newRule("MAX_SOCKETS_PER_ADDRESS", c.MaxSocketsPerAddress > 0, "a positive integer"),
+		newRule("GOOGLE_CLIENT_IDS", !slices.Contains(c.GoogleClientIDs, ""), "comma-separated OAuth client ids"),
+		newRule("APPLE_CLIENT_IDS", !slices.Contains(c.AppleClientIDs, ""), "comma-separated Services IDs"),
+		newRule("APPLE_KEY_ID", !hasAppleSignIn || appleIDPattern.MatchString(c.AppleKeyID),
+			"10 upper-case letters and digits"),
+		newSecretRule("APPLE_PRIVATE_KEY", !hasAppleSignIn || isApplePrivateKey(c.ApplePrivateKey),
+			"the content of the .p8 file of APPLE_KEY_ID"),
 		newSecretRule("GOOGLE_MAPS_API_KEY", c.GoogleMapsAPIKey != "", "a Google Maps Platform key"),
 		newRule("GOOGLE_MAPS_BASE_URL", c.GoogleMapsBaseURL == "" || isHTTPURL(c.GoogleMapsBaseURL),
 			"an http or https URL"),
 		newRule("PLACE_FRESHNESS", c.PlaceFreshness > 0, "a positive duration, such as 24h"),
 		newRule("SEARCH_MAX_ROUNDS", c.SearchMaxRounds > 0, "a positive integer"),
-		newRule("APPLE_TEAM_ID", c.AppleTeamID == "" || appleTeamIDPattern.MatchString(c.AppleTeamID),
+		newRule("APPLE_TEAM_ID", (c.AppleTeamID == "" && !hasAppleSignIn) || appleIDPattern.MatchString(c.AppleTeamID),
 			"10 upper-case letters and digits"),
 		newRule("ANDROID_CERT_FINGERPRINTS", areAllValid(c.AndroidCertFingerprints, fingerprintPattern.MatchString),
 			"comma-separated SHA-256 fingerprints in the form AB:CD:..."),
@@ -76,45 +71,4 @@ func (r rule) describeViolation(value string) string {
 	default:
 		return fmt.Sprintf("%s is %q: expected %s", r.variable, value, r.expected)
 	}
-}
-
-func areAllValid(values []string, isValid func(string) bool) bool {
-	return !slices.ContainsFunc(values, func(value string) bool { return !isValid(value) })
-}
-
-func isDatabaseURL(value string) bool {
-	_, err := pgx.ParseConfig(value)
-	return value != "" && err == nil
-}
-
-func isListenAddress(value string) bool {
-	_, port, splitErr := net.SplitHostPort(value)
-	_, portErr := strconv.ParseUint(port, 10, 16)
-	return splitErr == nil && portErr == nil
-}
-
-func isHTTPURL(value string) bool {
-	parsed, err := url.Parse(value)
-	return err == nil && parsed.Host != "" && (parsed.Scheme == "http" || parsed.Scheme == "https")
-}
-
-func isOrigin(value string) bool {
-	parsed, err := url.Parse(value)
-	return err == nil && isHTTPURL(value) && value == parsed.Scheme+"://"+parsed.Host
-}
-
-func isOriginOrWildcard(value string) bool {
-	return value == "*" || isOrigin(value)
-}
-
-func isIPOrCIDR(value string) bool {
-	_, addressErr := netip.ParseAddr(value)
-	_, prefixErr := netip.ParsePrefix(value)
-	return addressErr == nil || prefixErr == nil
-}
-
-// isStrongSecret refuses short values and long ones that only repeat a few characters.
-func isStrongSecret(value string) bool {
-	distinctBytes := slices.Compact(slices.Sorted(slices.Values([]byte(value))))
-	return len(value) >= minSecretLength && len(distinctBytes) >= minSecretDistinctBytes
 }

@@ -1,4 +1,4 @@
-// Package database opens the PostgreSQL connection pool and applies the migrations.
+// Package database opens the connections to PostgreSQL and Redis, and applies the migrations.
 package database
 
 import (

@@ -36,6 +36,11 @@ func (d Diet) IsValid() bool { return slices.Contains(ListAll(), d) }
 // GoogleTypes returns the place types that are a provider signal for d.
 func (d Diet) GoogleTypes() []string { return slices.Clone(googleTypes[d]) }
 
+// NormalizeList returns diets without duplicates, in the order of ListAll.
+func NormalizeList(diets []Diet) []Diet {
+	return filterDiets(func(diet Diet) bool { return slices.Contains(diets, diet) })
+}
+
 // filterDiets returns the diets that satisfy predicate. The result is never nil.
 func filterDiets(predicate func(Diet) bool) []Diet {
 	return slices.DeleteFunc(ListAll(), func(diet Diet) bool { return !predicate(diet) })

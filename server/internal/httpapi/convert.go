@@ -1,5 +1,7 @@
 package httpapi
 
+import "time"
+
 // mapSlice converts each item. The result is never nil, because a nil slice is sent as null.
 func mapSlice[From, To any](items []From, convert func(From) To) []To {
 	converted := make([]To, len(items))
@@ -7,6 +9,24 @@ func mapSlice[From, To any](items []From, convert func(From) To) []To {
 		converted[index] = convert(item)
 	}
 	return converted
+}
+
+// convertStrings converts between string types, such as a domain enum and the API's.
+func convertStrings[To, From ~string](items []From) []To {
+	return mapSlice(items, func(item From) To { return To(item) })
+}
+
+// normalizeTimestamp returns instant in UTC and in whole milliseconds, the precision of the app.
+func normalizeTimestamp(instant time.Time) time.Time {
+	return instant.UTC().Truncate(time.Millisecond)
+}
+
+// getOrDefault returns the value of an optional field, or defaultValue if it is absent.
+func getOrDefault[T any](optional *T, defaultValue T) T {
+	if optional == nil {
+		return defaultValue
+	}
+	return *optional
 }
 
 // omitZero returns nil for the zero value, so that an optional field is left out.

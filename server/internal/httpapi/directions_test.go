@@ -15,9 +15,9 @@ import (
 
 const directionsPath = "/directions?originLat=48.8512&originLng=2.3391&placeId=" + apitest.PlaceID
 
-func getRoute(t *testing.T, server *apitest.Server, target string) *apigen.Route {
+func getRoute(t *testing.T, caller apitest.Getter, target string) *apigen.Route {
 	t.Helper()
-	return apitest.GetJSON[apigen.GetDirections200JSONResponse](t, server, target).Route
+	return apitest.GetJSON[apigen.GetDirections200JSONResponse](t, caller, target).Route
 }
 
 func TestFreeRouteHasTimeAndLineButNoSteps(t *testing.T) {

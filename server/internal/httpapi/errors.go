@@ -8,9 +8,14 @@ import (
 
 	"github.com/gin-gonic/gin"
 
+	"sumac/internal/account"
 	"sumac/internal/apigen"
+	"sumac/internal/billing"
 	"sumac/internal/city"
+	"sumac/internal/favorite"
 	"sumac/internal/googlemaps"
+	"sumac/internal/identity"
+	"sumac/internal/live"
 	"sumac/internal/photo"
 	"sumac/internal/place"
 )
@@ -20,6 +25,7 @@ const statusClientClosedRequest = 499
 
 var (
 	errInvalidRequest      = errors.New("invalid request")
+	errRequestTooLarge     = errors.New("request body is too large")
 	errRouteNotFound       = errors.New("no route matches the method and path")
 	errRateLimited         = errors.New("rate limit exceeded")
 	errDatabaseUnavailable = errors.New("database is unavailable")
@@ -32,13 +38,23 @@ var errorMappings = []struct {
 	code   apigen.ErrorCode
 }{
 	{errInvalidRequest, http.StatusBadRequest, apigen.ErrorCodeInvalidRequest},
+	{live.ErrBadHandshake, http.StatusBadRequest, apigen.ErrorCodeInvalidRequest},
+	{billing.ErrInvalidReceipt, http.StatusBadRequest, apigen.ErrorCodeInvalidReceipt},
+	{favorite.ErrBatchTooLarge, http.StatusBadRequest, apigen.ErrorCodeFavoriteBatchTooLarge},
+	{account.ErrInvalidSession, http.StatusUnauthorized, apigen.ErrorCodeUnauthorized},
+	{identity.ErrInvalidToken, http.StatusUnauthorized, apigen.ErrorCodeInvalidIdentityToken},
 	{photo.ErrInvalidSignature, http.StatusForbidden, apigen.ErrorCodeInvalidSignature},
 	{errRouteNotFound, http.StatusNotFound, apigen.ErrorCodeNotFound},
 	{photo.ErrNotFound, http.StatusNotFound, apigen.ErrorCodeNotFound},
 	{place.ErrNotFound, http.StatusNotFound, apigen.ErrorCodePlaceNotFound},
 	{city.ErrNotFound, http.StatusNotFound, apigen.ErrorCodeCityNotFound},
+	{favorite.ErrLimitReached, http.StatusConflict, apigen.ErrorCodeFavoriteLimitReached},
+	{errRequestTooLarge, http.StatusRequestEntityTooLarge, apigen.ErrorCodeRequestTooLarge},
 	{errRateLimited, http.StatusTooManyRequests, apigen.ErrorCodeRateLimited},
+	{live.ErrTooManySockets, http.StatusTooManyRequests, apigen.ErrorCodeRateLimited},
 	{googlemaps.ErrUnavailable, http.StatusServiceUnavailable, apigen.ErrorCodeProviderUnavailable},
+	{identity.ErrUnavailable, http.StatusServiceUnavailable, apigen.ErrorCodeIdentityProviderUnavailable},
+	{live.ErrShuttingDown, http.StatusServiceUnavailable, apigen.ErrorCodeServiceUnavailable},
 	{errDatabaseUnavailable, http.StatusServiceUnavailable, apigen.ErrorCodeServiceUnavailable},
 }
 

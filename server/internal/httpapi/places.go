@@ -4,7 +4,6 @@ import (
 	"context"
 
 	"sumac/internal/apigen"
-	"sumac/internal/diet"
 	"sumac/internal/hours"
 	"sumac/internal/place"
 	"sumac/internal/review"
@@ -60,7 +59,7 @@ func buildReview(source review.Ranked) apigen.Review {
 		Text:           source.Text,
 		Time:           source.Time,
 		VisitMonth:     omitZero(source.VisitMonth),
-		MentionedDiets: mapSlice(source.MentionedDiets, func(value diet.Diet) apigen.Diet { return apigen.Diet(value) }),
+		MentionedDiets: convertStrings[apigen.Diet](source.MentionedDiets),
 		GoogleMapsURL:  omitZero(source.GoogleMapsURL),
 		FlagURL:        omitZero(source.FlagURL),
 	}

@@ -15,9 +15,9 @@ import (
 
 const placePath = "/places/" + apitest.PlaceID
 
-func getPlaceDetail(t *testing.T, server *apitest.Server) apigen.PlaceDetail {
+func getPlaceDetail(t *testing.T, caller apitest.Getter) apigen.PlaceDetail {
 	t.Helper()
-	return apitest.GetJSON[apigen.PlaceDetail](t, server, placePath)
+	return apitest.GetJSON[apigen.PlaceDetail](t, caller, placePath)
 }
 
 func addFiveReviews(place *fakegoogle.Place) {

@@ -13,25 +13,33 @@ const (
 	photoPathSegment = "/photos/"
 	// photoLimitMultiplier sizes the separate photo limit: one search leads to dozens of photos.
 	photoLimitMultiplier = 10
+	// signInLimitDivisor sizes the separate sign-in limit: each bad signature downloads the keys again.
+	signInLimitDivisor = 10
 )
 
-// newRateLimiter returns a middleware that limits each client address, or each /64 for IPv6.
-// Health checks are exempt.
+// newRateLimiter returns a middleware that limits each client address. Health checks are exempt.
 func newRateLimiter(requestsPerMinute int) gin.HandlerFunc {
 	defaultLimiter := httprate.NewRateLimiter(requestsPerMinute, time.Minute)
 	photoLimiter := httprate.NewRateLimiter(requestsPerMinute*photoLimitMultiplier, time.Minute)
+	signInLimiter := httprate.NewRateLimiter(max(1, requestsPerMinute/signInLimitDivisor), time.Minute)
 
 	return func(c *gin.Context) {
-		route := c.FullPath()
-		if route == "/healthz" || route == "/readyz" {
-			return
-		}
 		limiter := defaultLimiter
-		if strings.Contains(route, photoPathSegment) {
+		switch route := c.FullPath(); {
+		case route == "/healthz" || route == "/readyz":
+			return
+		case route == "/auth/apple" || route == "/auth/google":
+			limiter = signInLimiter
+		case strings.Contains(route, photoPathSegment):
 			limiter = photoLimiter
 		}
-		if limiter.OnLimit(c.Writer, c.Request, httprate.CanonicalizeIP(c.ClientIP())) {
+		if limiter.OnLimit(c.Writer, c.Request, getClientAddress(c)) {
 			abortWithError(c, errRateLimited)
 		}
 	}
+}
+
+// getClientAddress returns what limits are counted by: the client's address, or its /64 for IPv6.
+func getClientAddress(c *gin.Context) string {
+	return httprate.CanonicalizeIP(c.ClientIP())
 }

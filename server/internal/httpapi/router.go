@@ -13,12 +13,17 @@ import (
 	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
 
+	"sumac/internal/account"
 	"sumac/internal/apigen"
+	"sumac/internal/billing"
 	"sumac/internal/city"
 	"sumac/internal/config"
 	"sumac/internal/directions"
+	"sumac/internal/favorite"
+	"sumac/internal/live"
 	"sumac/internal/photo"
 	"sumac/internal/place"
+	"sumac/internal/preference"
 	"sumac/internal/search"
 	"sumac/internal/web"
 )
@@ -28,13 +33,19 @@ type Dependencies struct {
 	Logger      *slog.Logger
 	Now         func() time.Time
 	Pool        *sql.DB
+	Accounts    *account.Service
+	Billing     *billing.Service
 	Cities      *city.Service
 	Directions  *directions.Service
+	Favorites   *favorite.Store
+	Notifier    *live.Notifier
 	Photos      *photo.Service
 	PhotoSigner *photo.Signer
 	Places      *place.Service
+	Preferences *preference.Store
 	Search      *search.Service
 	Site        *web.Site
+	Sockets     *live.Server
 }
 
 // handler implements apigen.StrictServerInterface.
@@ -49,7 +60,7 @@ func init() {
 
 // NewRouter returns the router with every route and middleware.
 func NewRouter(settings config.Config, dependencies Dependencies) (*gin.Engine, error) {
-	requestValidator, err := newRequestValidator()
+	operations, err := loadOperations()
 	if err != nil {
 		return nil, err
 	}
@@ -63,7 +74,7 @@ func NewRouter(settings config.Config, dependencies Dependencies) (*gin.Engine, 
 
 	router.Use(
 		newRequestLogger(dependencies.Logger),
-		gzip.Gzip(gzip.BestSpeed, gzip.WithExcludedPathsRegexs([]string{photoPathSegment})),
+		gzip.Gzip(gzip.BestSpeed, gzip.WithExcludedPathsRegexs([]string{photoPathSegment, "^" + livePath})),
 		gin.CustomRecoveryWithWriter(nil, abortWithPanic),
 		setDefaultHeaders,
 	)
@@ -71,14 +82,22 @@ func NewRouter(settings config.Config, dependencies Dependencies) (*gin.Engine, 
 
 	// Routes added before the CORS middleware are outside it, so it cannot refuse a form post to them.
 	dependencies.Site.RegisterRoutes(router.Group("", limitRate))
+	router.POST(AuthCallbackPath, limitRate, newBodyLimiter(maxAuthCallbackBytes), forwardAuthCallback)
 
 	if len(settings.CORSAllowedOrigins) > 0 {
 		router.Use(newCORS(settings.CORSAllowedOrigins))
 	}
 	router.NoRoute(func(c *gin.Context) { abortWithError(c, errRouteNotFound) })
 
-	api := router.Group("", limitRate, requestValidator)
-	registerOperations(api, &handler{dependencies})
+	handlers := &handler{dependencies}
+	router.GET(livePath, limitRate, handlers.openLiveSocket)
+	api := router.Group("",
+		limitRate,
+		newAuthenticator(operations, dependencies.Accounts),
+		newBodyLimiter(maxBodyBytes),
+		newRequestValidator(operations),
+	)
+	registerOperations(api, handlers)
 	return router, nil
 }
 

@@ -36,20 +36,13 @@ func (h *handler) SearchPlaces(
 }
 
 func buildPlaceQuery(params apigen.SearchPlacesParams, limits tier.Limits) place.Query {
-	query := place.Query{
+	return place.Query{
 		Area: geo.Circle{
 			Center:  geo.Point{Lat: params.CenterLat, Lng: params.CenterLng},
 			RadiusM: float64(limits.ClampRadiusM(params.RadiusM)),
 		},
-		Limit: limits.ClampResultCount(params.Limit),
+		Diets:   convertStrings[diet.Diet](getOrDefault(params.Diets, nil)),
+		Cuisine: cuisine.Cuisine(getOrDefault(params.Cuisine, "")),
+		Limit:   limits.ClampResultCount(params.Limit),
 	}
-	if params.Diets != nil {
-		for _, name := range *params.Diets {
-			query.Diets = append(query.Diets, diet.Diet(name))
-		}
-	}
-	if params.Cuisine != nil {
-		query.Cuisine = cuisine.Cuisine(*params.Cuisine)
-	}
-	return query
 }

@@ -13,38 +13,16 @@ import (
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/gin-gonic/gin"
-
-	"sumac/internal/apigen"
 )
 
 // newRequestValidator returns a middleware that refuses requests that violate openapi.yaml. It
 // applies only to generated routes.
-func newRequestValidator() (gin.HandlerFunc, error) {
-	spec, err := apigen.GetSpec()
-	if err != nil {
-		return nil, fmt.Errorf("load OpenAPI document: %w", err)
-	}
-	routes := indexRoutes(spec)
-
+func newRequestValidator(operations operationIndex) gin.HandlerFunc {
 	return func(c *gin.Context) {
-		if err := validateRequest(c, routes[c.Request.Method+" "+c.FullPath()]); err != nil {
+		if err := validateRequest(c, operations.findOperation(c).route); err != nil {
 			abortWithError(c, err)
 		}
-	}, nil
-}
-
-// indexRoutes keys each operation by its method and Gin pattern, as in "GET /places/:placeId".
-func indexRoutes(spec *openapi3.T) map[string]*routers.Route {
-	toGinPattern := strings.NewReplacer("{", ":", "}", "")
-	routes := map[string]*routers.Route{}
-	for path, pathItem := range spec.Paths.Map() {
-		for method, operation := range pathItem.Operations() {
-			routes[method+" "+toGinPattern.Replace(path)] = &routers.Route{
-				Spec: spec, Path: path, PathItem: pathItem, Method: method, Operation: operation,
-			}
-		}
 	}
-	return routes
 }
 
 func validateRequest(c *gin.Context, route *routers.Route) error {
@@ -62,13 +40,15 @@ func validateRequest(c *gin.Context, route *routers.Route) error {
 		Route:       route,
 		QueryParams: query,
 		PathParams:  map[string]string{},
-		Options:     &openapi3filter.Options{AuthenticationFunc: openapi3filter.NoopAuthenticationFunc},
 	}
 	for _, parameter := range c.Params {
 		input.PathParams[parameter.Key] = parameter.Value
 	}
 	if err := openapi3filter.ValidateRequest(c.Request.Context(), input); err != nil {
 		return describeValidationError(err, input)
+	}
+	if body := route.Operation.RequestBody; body != nil && body.Value.Content[gin.MIMEJSON] != nil {
+		return sanitizeJSONBody(c.Request, body.Value.Content[gin.MIMEJSON].Schema.Value)
 	}
 	return nil
 }
@@ -93,7 +73,7 @@ func validateQuery(query url.Values, declared openapi3.Parameters) error {
 func describeValidationError(err error, input *openapi3filter.RequestValidationInput) error {
 	requestErr, isRequestErr := errors.AsType[*openapi3filter.RequestError](err)
 	if !isRequestErr || requestErr.Parameter == nil {
-		return fmt.Errorf("%w: %w", errInvalidRequest, err)
+		return describeBodyError(err)
 	}
 
 	name := requestErr.Parameter.Name

@@ -1,5 +1,5 @@
 // Package web serves what browsers and operating systems request: the page behind a shared link,
-// its assets, and the files that associate the domain with the app.
+// the legal pages, their assets, and the files that associate the domain with the app.
 package web
 
 import (
@@ -36,6 +36,8 @@ func (s *Site) RegisterRoutes(router gin.IRoutes) {
 	// Link preview crawlers send HEAD before GET.
 	readMethods := []string{http.MethodGet, http.MethodHead}
 	router.Match(readMethods, "/p/:placeId", s.servePlacePage)
+	router.Match(readMethods, "/privacy", s.newLegalPageHandler(privacyPage))
+	router.Match(readMethods, "/terms", s.newLegalPageHandler(termsPage))
 	router.Match(readMethods, "/static/:fileName", serveStaticFile)
 	router.Match(readMethods, "/.well-known/apple-app-site-association", s.serveAppleAssociation)
 	router.Match(readMethods, "/.well-known/assetlinks.json", s.serveAndroidAssociation)
