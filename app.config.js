@@ -25,5 +25,12 @@ module.exports = ({ config }) => ({
       },
     ],
   ],
-  extra: { ...config.extra, serverUrl: readReleaseSetting('SERVER_URL') },
+  extra: {
+    ...config.extra,
+    serverUrl: readReleaseSetting('SERVER_URL'),
+    clientIds: {
+      apple: readReleaseSetting('APPLE_CLIENT_ID'),
+      google: readReleaseSetting('GOOGLE_CLIENT_ID'),
+    },
+  },
 });

@@ -41,6 +41,8 @@ function RootStack() {
         <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
         <Stack.Screen name="onboarding" options={{ animation: 'none' }} />
         <Stack.Screen name="cuisine" options={SHEET_ROUTE_OPTIONS} />
+        <Stack.Screen name="diets" options={SHEET_ROUTE_OPTIONS} />
+        <Stack.Screen name="trip-label" options={SHEET_ROUTE_OPTIONS} />
         <Stack.Screen name="p/[placeId]/index" options={CAROUSEL_ROUTE_OPTIONS} />
         <Stack.Screen
           name="p/[placeId]/photos"

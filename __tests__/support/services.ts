@@ -13,6 +13,7 @@ let connectivityListener;
 export const services = {};
 
 beforeEach(() => {
+  let storedToken = null;
   isOnline = true;
   AppState.addEventListener.mockClear();
   Object.assign(services, {
@@ -23,6 +24,13 @@ beforeEach(() => {
         listener(isOnline);
         return () => (connectivityListener = undefined);
       },
+    },
+    haptics: { playImpact: jest.fn() },
+    identity: { requestCredential: jest.fn() },
+    tokenStorage: {
+      getToken: async () => storedToken,
+      setToken: async (token) => (storedToken = token),
+      deleteToken: async () => (storedToken = null),
     },
     links: {
       openUrl: jest.fn().mockResolvedValue(undefined),

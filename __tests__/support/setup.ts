@@ -18,7 +18,21 @@ jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,
 }));
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+// The packaged mock of RectButton drops its children.
+jest.mock('react-native-gesture-handler/src/mocks/mocks', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-gesture-handler/src/mocks/mocks'),
+  RectButton: jest.requireActual('react-native').Pressable,
+}));
+jest.mock('expo-crypto', () => {
+  const { getRandomValues, hash, randomUUID } = jest.requireActual('node:crypto');
+  return {
+    CryptoDigestAlgorithm: { SHA256: 'sha256' },
+    digestStringAsync: async (algorithm, text) => hash(algorithm, text),
+    getRandomValues,
+    randomUUID,
+  };
+});
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-IE', languageCode: 'en', regionCode: 'IE' }],
 }));

@@ -21,6 +21,14 @@ export default function TabsLayout() {
         name="index"
         options={getTabOptions(t('explore.tab'), 'compass-outline', 'compass')}
       />
+      <Tabs.Screen
+        name="favorites"
+        options={getTabOptions(t('favorites.title'), 'heart-outline', 'heart')}
+      />
+      <Tabs.Screen
+        name="profile"
+        options={getTabOptions(t('profile.title'), 'account-outline', 'account')}
+      />
     </Tabs>
   );
 }

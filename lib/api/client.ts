@@ -1,4 +1,6 @@
-import { create } from 'axios';
+import { create, HttpStatusCode, isAxiosError } from 'axios';
+
+import { endSession, getSessionToken } from '@/lib/stores/accountStore';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -12,3 +14,27 @@ export function setServerUrl(serverUrl: string): void {
 export function resolveServerUrl(path: string): string {
   return apiClient.getUri({ url: path });
 }
+
+export function getAuthorization(token: string | null): string | null {
+  return token && `Bearer ${token}`;
+}
+
+apiClient.interceptors.request.use((config) => {
+  // A request that sets the header keeps it. Null sends none.
+  if (!config.headers.has('Authorization')) {
+    config.headers.Authorization = getAuthorization(getSessionToken());
+  }
+  return config;
+});
+
+apiClient.interceptors.response.use(undefined, (error: unknown) => {
+  const isUnauthorized =
+    isAxiosError(error) && error.response?.status === HttpStatusCode.Unauthorized;
+  const config = isUnauthorized ? error.config : undefined;
+  if (!config?.headers.Authorization) throw error;
+
+  // The refusal of an earlier token says nothing about the current one.
+  if (config.headers.Authorization === getAuthorization(getSessionToken())) endSession('expired');
+  // Without a token a public route succeeds, and any other answers 401 again.
+  return apiClient.request({ ...config, headers: { ...config.headers, Authorization: null } });
+});

@@ -14,3 +14,15 @@ export function isUnreachableError(error: unknown): boolean {
     (!error.response || error.response.status === HttpStatusCode.ServiceUnavailable)
   );
 }
+
+const TRANSIENT_CLIENT_STATUSES = [
+  HttpStatusCode.Unauthorized,
+  HttpStatusCode.RequestTimeout,
+  HttpStatusCode.TooManyRequests,
+];
+
+/** Reports whether the server refused the request's content, so that a retry would fail too. */
+export function isRefusal(error: unknown): boolean {
+  const status = (isAxiosError(error) && error.response?.status) || 0;
+  return status >= 400 && status < 500 && !TRANSIENT_CLIENT_STATUSES.includes(status);
+}

@@ -2,19 +2,26 @@ import { type QueryClient, queryOptions } from '@tanstack/react-query';
 
 import { getPlace } from '@/lib/api/places';
 import type { Place } from '@/lib/api/schema';
+import { findSavedPlace, receivePlaces } from '@/lib/stores/savedPlacesStore';
 
 import { getCachedSearches } from './searchQuery';
 
 export function getPlaceQuery(placeId: string) {
   return queryOptions({
     queryKey: ['place', placeId],
-    queryFn: ({ signal }) => getPlace(placeId, signal),
+    queryFn: async ({ signal }) => {
+      const detail = await getPlace(placeId, signal);
+      // A favorite's row must not contradict the detail that the user has just seen.
+      receivePlaces({ places: detail ? [detail] : [], retiredPlaceIds: detail ? [] : [placeId] });
+      return detail;
+    },
   });
 }
 
-/** Returns the newest cached card of `placeId`. Every query that holds cards is read here. */
+/** Returns a cached card of `placeId`. Every cache that holds cards is read here. */
 export function findCachedPlace(client: QueryClient, placeId: string): Place | undefined {
-  return getCachedSearches(client)
+  const searchResult = getCachedSearches(client)
     .flatMap((search) => search.places)
     .find((place) => place.placeId === placeId);
+  return searchResult ?? findSavedPlace(placeId);
 }

@@ -1,15 +1,21 @@
 import Constants from 'expo-constants';
 
 import { deviceConnectivity } from './connectivity';
+import { deviceHaptics } from './haptics';
+import { deviceIdentity } from './identity';
 import { deviceLinks } from './links';
 import { deviceLocation } from './location';
 import { DeviceMapView } from './map/DeviceMapView';
 import type { Services } from './services';
+import { deviceTokenStorage } from './tokenStorage';
 
 export const deviceServices: Services = {
   serverUrl: Constants.expoConfig?.extra?.serverUrl,
   connectivity: deviceConnectivity,
+  haptics: deviceHaptics,
+  identity: deviceIdentity,
   links: deviceLinks,
   location: deviceLocation,
+  tokenStorage: deviceTokenStorage,
   MapView: DeviceMapView,
 };

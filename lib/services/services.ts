@@ -1,16 +1,22 @@
 import { type ComponentType, createContext, use } from 'react';
 
 import type { Connectivity } from './connectivity';
+import type { Haptics } from './haptics';
+import type { IdentityService } from './identity';
 import type { LinkService } from './links';
 import type { LocationService } from './location';
 import type { MapViewProps } from './map/types';
+import type { TokenStorage } from './tokenStorage';
 
 /** Everything that depends on the device or the deployment. The entry point provides it. */
 export interface Services {
   serverUrl: string;
   connectivity: Connectivity;
+  haptics: Haptics;
+  identity: IdentityService;
   links: LinkService;
   location: LocationService;
+  tokenStorage: TokenStorage;
   /** Fills its parent. */
   MapView: ComponentType<MapViewProps>;
 }

@@ -1,10 +1,24 @@
+import { useAccountStore } from './accountStore';
+import { useFavoritesStore } from './favoritesStore';
 import { useOnboardingStore } from './onboardingStore';
 import { usePreferencesStore } from './preferencesStore';
+import { useQueueStore } from './queueStore';
 import { useRecentCitiesStore } from './recentCitiesStore';
+import { loadSavedPlaces } from './savedPlacesStore';
 
-const PERSISTED_STORES = [useOnboardingStore, usePreferencesStore, useRecentCitiesStore];
+const PERSISTED_STORES = [
+  useAccountStore,
+  useFavoritesStore,
+  useOnboardingStore,
+  usePreferencesStore,
+  useQueueStore,
+  useRecentCitiesStore,
+];
 
 /** Loads every persisted store. No screen renders before this resolves. */
 export async function hydrateStores(): Promise<void> {
-  await Promise.all(PERSISTED_STORES.map((store) => store.persist.rehydrate()));
+  await Promise.all([
+    ...PERSISTED_STORES.map((store) => store.persist.rehydrate()),
+    loadSavedPlaces(),
+  ]);
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import type { Place } from '@/lib/api/schema';
+import { HeartButton } from '@/lib/components/favorites/HeartButton';
 import { BackButton, LightStatusBar, Text } from '@/lib/components/ui';
 import { FIXED_COLORS } from '@/lib/theme/colors';
 
@@ -46,6 +47,7 @@ export function DetailHeader({ place, appearance }: DetailHeaderProps) {
           )}
         </Animated.View>
         <ShareButton place={place} variant={buttonVariant} />
+        <HeartButton place={place} variant={buttonVariant} />
       </View>
     </View>
   );

@@ -1,8 +1,9 @@
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { NearbyPlace, Place } from '@/lib/api/schema';
+import { HeartButton } from '@/lib/components/favorites/HeartButton';
 import { Text } from '@/lib/components/ui';
 import { formatDistance } from '@/lib/i18n/format';
 import { usePreferencesStore } from '@/lib/stores/preferencesStore';
@@ -11,21 +12,44 @@ import { joinFacts } from '@/lib/utils/text';
 import { DietBadges } from './DietBadges';
 import { GoogleRating } from './GoogleRating';
 import { OpenStatusText } from './OpenStatusText';
-import { PlaceCardFrame } from './PlaceCardFrame';
+import { type AccessibilityActionProps, PlaceCardFrame } from './PlaceCardFrame';
 import { PlacePhoto } from './PlacePhoto';
 
-interface CompactPlaceCardProps {
+/** Keeps content clear of a button in the card's corner. */
+const CORNER_CLEARANCE = { marginEnd: 28 };
+
+interface CompactPlaceCardProps extends AccessibilityActionProps {
   /** The card shows the distance of a `NearbyPlace`, and the locality of any other. */
   place: Place | NearbyPlace;
+  /** An icon button for the corner below the heart. */
+  action?: ReactNode;
 }
 
-export const CompactPlaceCard = memo(function CompactPlaceCard({ place }: CompactPlaceCardProps) {
+export const CompactPlaceCard = memo(function CompactPlaceCard({
+  place,
+  action,
+  ...actionProps
+}: CompactPlaceCardProps) {
   const { t } = useTranslation();
   const units = usePreferencesStore((state) => state.units);
   const location = 'distanceM' in place ? formatDistance(place.distanceM, units) : place.locality;
 
   return (
-    <PlaceCardFrame place={place} testID="compact-place-card">
+    <PlaceCardFrame
+      place={place}
+      testID="compact-place-card"
+      controls={
+        <>
+          <View className="absolute top-0" style={{ end: 0 }}>
+            <HeartButton place={place} variant="plain" />
+          </View>
+          <View className="absolute bottom-0" style={{ end: 0 }}>
+            {action}
+          </View>
+        </>
+      }
+      {...actionProps}
+    >
       <View className="flex-row gap-3 p-2.5">
         <PlacePhoto
           cuisine={place.cuisine}
@@ -34,7 +58,7 @@ export const CompactPlaceCard = memo(function CompactPlaceCard({ place }: Compac
           className="min-h-[88px] w-[88px] rounded-xl"
         />
         <View className="flex-1 justify-center">
-          <Text variant="bodyStrong" numberOfLines={2} testID="place-name">
+          <Text variant="bodyStrong" numberOfLines={2} style={CORNER_CLEARANCE} testID="place-name">
             {place.name}
           </Text>
           <View className="flex-row flex-wrap items-center gap-x-2">
@@ -44,7 +68,9 @@ export const CompactPlaceCard = memo(function CompactPlaceCard({ place }: Compac
             <GoogleRating place={place} countFormat="none" />
           </View>
           <OpenStatusText hours={place} />
-          <DietBadges tags={place.dietTags} maxCount={2} />
+          <View style={action !== undefined && [CORNER_CLEARANCE, { minHeight: 24 }]}>
+            <DietBadges tags={place.dietTags} maxCount={2} />
+          </View>
         </View>
       </View>
     </PlaceCardFrame>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { NearbyPlace } from '@/lib/api/schema';
+import { HeartButton } from '@/lib/components/favorites/HeartButton';
 import { Card, SkeletonBlock, Text } from '@/lib/components/ui';
 import { formatDistance } from '@/lib/i18n/format';
 import { usePreferencesStore } from '@/lib/stores/preferencesStore';
@@ -19,7 +20,15 @@ export const PlaceCard = memo(function PlaceCard({ place }: { place: NearbyPlace
   const units = usePreferencesStore((state) => state.units);
 
   return (
-    <PlaceCardFrame place={place} testID="place-card">
+    <PlaceCardFrame
+      place={place}
+      testID="place-card"
+      controls={
+        <View className="absolute top-2" style={{ end: 8 }}>
+          <HeartButton place={place} variant="overlay" />
+        </View>
+      }
+    >
       <PlacePhoto cuisine={place.cuisine} url={place.photoUrl} className="aspect-[49/20] w-full" />
       <View className="gap-1 px-3.5 pb-3.5 pt-3">
         <View className="flex-row items-center gap-3">

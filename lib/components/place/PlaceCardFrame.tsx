@@ -1,26 +1,40 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type AccessibilityProps, View } from 'react-native';
 
 import type { Place } from '@/lib/api/schema';
 import { Card, Touchable } from '@/lib/components/ui';
 import { openPlace } from '@/lib/utils/navigation';
 
-interface PlaceCardFrameProps {
+export type AccessibilityActionProps = Pick<
+  AccessibilityProps,
+  'accessibilityActions' | 'onAccessibilityAction'
+>;
+
+interface PlaceCardFrameProps extends AccessibilityActionProps {
   place: Place;
   testID: string;
+  /** Positioned over the card. */
+  controls: ReactNode;
   children: ReactNode;
 }
 
 /**
- * A card that opens Restaurant Detail. Screen readers treat the button as one element, so any other
- * control on the card must be its sibling.
+ * A card that opens Restaurant Detail. Screen readers treat the button as one element, so the card's
+ * other controls are its siblings.
  */
-export function PlaceCardFrame({ place, testID, children }: PlaceCardFrameProps) {
+export function PlaceCardFrame({
+  place,
+  testID,
+  controls,
+  children,
+  ...actionProps
+}: PlaceCardFrameProps) {
   return (
     <View testID={testID}>
-      <Touchable onPress={() => openPlace(place.placeId)}>
+      <Touchable onPress={() => openPlace(place.placeId)} {...actionProps}>
         <Card>{children}</Card>
       </Touchable>
+      {controls}
     </View>
   );
 }

@@ -42,12 +42,12 @@ export function Chip({
     <Touchable
       aria-label={label}
       aria-checked={props.role ? isSelected : undefined}
-      className="min-h-11 justify-center"
+      className="min-h-11 max-w-full justify-center"
       {...props}
     >
       <View className={getChipClasses({ variant, isSelected, disabled: props.disabled })}>
         {icon && <Icon name={icon} size={16} color={color} />}
-        <Text variant="smallStrong" color={color}>
+        <Text variant="smallStrong" color={color} className="shrink">
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}

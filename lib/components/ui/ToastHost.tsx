@@ -1,29 +1,18 @@
-import { Fragment, type PropsWithChildren, useEffect } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FullWindowOverlay } from 'react-native-screens';
 
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { hideToast, useToastStore } from '@/lib/stores/toastStore';
 
 import { Button } from './Button';
 import { Text } from './Text';
+import { WindowOverlay } from './WindowOverlay';
 
 const TOAST_DURATION_MS = 6_000;
 /** Clears the tab bar and pinned action bars. */
 const BOTTOM_OFFSET = 84;
-
-/** iOS presents modal routes above the root view, so a toast needs its own window layer there. */
-function IosOverlay({ children }: PropsWithChildren) {
-  return (
-    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
-      {children}
-    </FullWindowOverlay>
-  );
-}
-
-const Overlay = Platform.OS === 'ios' ? IosOverlay : Fragment;
 
 /** Renders the toast passed to `showToast`, above every screen. */
 export function ToastHost() {
@@ -41,7 +30,7 @@ export function ToastHost() {
   const { message, action } = toast;
 
   return (
-    <Overlay>
+    <WindowOverlay>
       <Animated.View
         entering={FadeInDown}
         style={[styles.frame, { bottom: insets.bottom + BOTTOM_OFFSET }]}
@@ -67,7 +56,7 @@ export function ToastHost() {
           )}
         </View>
       </Animated.View>
-    </Overlay>
+    </WindowOverlay>
   );
 }
 

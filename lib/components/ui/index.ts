@@ -30,3 +30,4 @@ export { Text, type TextColor } from './Text';
 export { TextField } from './TextField';
 export { ToastHost } from './ToastHost';
 export { Touchable } from './Touchable';
+export { WindowOverlay } from './WindowOverlay';

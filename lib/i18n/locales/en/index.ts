@@ -1,3 +1,4 @@
+import account from './account.json';
 import cities from './cities.json';
 import common from './common.json';
 import cuisines from './cuisines.json';
@@ -5,14 +6,17 @@ import detail from './detail.json';
 import diets from './diets.json';
 import directions from './directions.json';
 import explore from './explore.json';
+import favorites from './favorites.json';
 import links from './links.json';
 import location from './location.json';
 import map from './map.json';
 import onboarding from './onboarding.json';
 import photos from './photos.json';
 import place from './place.json';
+import profile from './profile.json';
 
 export const en = {
+  account,
   cities,
   common,
   cuisines,
@@ -20,10 +24,12 @@ export const en = {
   diets,
   directions,
   explore,
+  favorites,
   links,
   location,
   map,
   onboarding,
   photos,
   place,
+  profile,
 };

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { AboutSection } from '@/lib/components/profile/AboutSection';
+import { AccountActions } from '@/lib/components/profile/AccountActions';
+import { AccountCard } from '@/lib/components/profile/AccountCard';
+import { DietSection, UnitsSection } from '@/lib/components/profile/PreferenceSections';
+import { Screen, Text } from '@/lib/components/ui';
+
+export default function ProfileScreen() {
+  const { t } = useTranslation();
+
+  return (
+    <Screen hasTabBar>
+      <ScrollView contentContainerClassName="gap-3 px-gutter pb-6 pt-3">
+        <Text role="heading" variant="title">
+          {t('profile.title')}
+        </Text>
+        <AccountCard />
+        <DietSection />
+        <UnitsSection />
+        <AboutSection />
+        <AccountActions />
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,91 @@
+// The queue is also a write-ahead log: a change is stored here before the store that shows it, and
+// is applied again at start. So the app can be killed between any two writes.
+import { randomUUID } from 'expo-crypto';
+
+import type { Favorite, FavoriteTombstone, Preferences } from '@/lib/api/schema';
+
+import { useAccountStore } from './accountStore';
+import { createPersistedStore } from './createPersistedStore';
+
+/** The payload of each kind of entry. `ENTRY_KINDS` says how each is sent. */
+export interface Payloads {
+  favorite: Favorite;
+  favoriteRemoval: FavoriteTombstone;
+  preferences: Preferences;
+}
+
+export type EntryKind = keyof Payloads;
+
+export interface Change<Kind extends EntryKind = EntryKind> {
+  kind: Kind;
+  /** Names what is changed. A change replaces its user's queued change with the same key. */
+  key: string;
+  payload: Payloads[Kind];
+}
+
+export interface QueueEntry<Kind extends EntryKind = EntryKind> extends Change<Kind> {
+  id: string;
+  /** The only account that may receive the entry, or null for the next one that signs in. */
+  userId: string | null;
+}
+
+export const useQueueStore = createPersistedStore<{ entries: QueueEntry[] }>(
+  { name: 'sumac.queue', version: 1 },
+  { entries: [] },
+);
+
+function appendEntry(change: Change, userId: string | null): void {
+  useQueueStore.setState(({ entries }) => ({
+    entries: [
+      ...entries.filter((entry) => entry.key !== change.key || entry.userId !== userId),
+      // The new id keeps the response to a replaced entry from removing this one.
+      { ...change, id: randomUUID(), userId },
+    ],
+  }));
+}
+
+/** Queues `change` for the current account, or while signed out for the next one. */
+export function enqueueChange<Kind extends EntryKind>(change: Change<Kind>): void {
+  const { user, status } = useAccountStore.getState();
+  appendEntry(change, user && status !== 'signedOut' ? user.id : null);
+}
+
+/** Queues `change` to an existing item for the account that the item came from. */
+export function enqueueEdit<Kind extends EntryKind>(change: Change<Kind>): void {
+  const { user } = useAccountStore.getState();
+  const wasAddedSignedOut = useQueueStore
+    .getState()
+    .entries.some((entry) => entry.key === change.key && entry.userId === null);
+  appendEntry(change, user && !wasAddedSignedOut ? user.id : null);
+}
+
+/** Returns the entries that are part of the local copy, oldest first. */
+export function getActiveEntries(): QueueEntry[] {
+  const { user } = useAccountStore.getState();
+  const { entries } = useQueueStore.getState();
+  return entries.filter(({ userId }) => userId === null || userId === user?.id);
+}
+
+export function getActivePayloads<Kind extends EntryKind>(kind: Kind): Payloads[Kind][] {
+  return getActiveEntries()
+    .filter((entry): entry is QueueEntry<Kind> => entry.kind === kind)
+    .map((entry) => entry.payload);
+}
+
+/** Gives the changes that were made while signed out to `userId`. */
+export function assignEntries(userId: string): void {
+  useQueueStore.setState(({ entries }) => {
+    const newKeys = new Set(entries.filter((entry) => entry.userId === null).map(({ key }) => key));
+    return {
+      entries: entries
+        .filter((entry) => entry.userId !== userId || !newKeys.has(entry.key))
+        .map((entry) => ({ ...entry, userId: entry.userId ?? userId })),
+    };
+  });
+}
+
+export function removeEntries(predicate: (entry: QueueEntry) => boolean): void {
+  useQueueStore.setState(({ entries }) => ({
+    entries: entries.filter((entry) => !predicate(entry)),
+  }));
+}
