@@ -1,8 +1,18 @@
 import { expect } from './test';
 
+// Each device starts in the theme that is already set: a theme change can be missed while the app
+// re-renders after a resize.
 const DEVICES = [
-  { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
-  { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
+  {
+    viewport: { width: 320, height: 568 },
+    insets: { top: 20, bottom: 0 },
+    colorSchemes: ['light', 'dark'],
+  },
+  {
+    viewport: { width: 390, height: 844 },
+    insets: { top: 47, bottom: 34 },
+    colorSchemes: ['dark', 'light'],
+  },
 ];
 /** Lets layout, photo fades and animations finish. */
 const SETTLE_MS = 500;
@@ -11,10 +21,10 @@ const SETTLE_MS = 500;
 export async function captureScreen(page, name, expectedText) {
   await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
   const devTools = await page.context().newCDPSession(page);
-  for (const { viewport, insets } of DEVICES) {
+  for (const { viewport, insets, colorSchemes } of DEVICES) {
     await page.setViewportSize(viewport);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
-    for (const colorScheme of ['dark', 'light']) {
+    for (const colorScheme of colorSchemes) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(SETTLE_MS);
       await page.screenshot({ path: `screenshots/${name}-${viewport.width}-${colorScheme}.png` });

@@ -65,6 +65,8 @@ test('the area name fits beside the view toggle on a small phone', async ({ page
   await page.setViewportSize({ width: 320, height: 568 });
   await openExplore(page);
 
-  const overflow = await page.getByText('Near me').evaluate((text) => text.scrollWidth - text.clientWidth);
+  const overflow = await page
+    .getByText('Near me')
+    .evaluate((text) => text.scrollWidth - text.clientWidth);
   expect(overflow).toBe(0);
 });

@@ -47,4 +47,6 @@ function createGoogleStyle({ land, road, park, water, label }: typeof light): Ma
 export const GOOGLE_MAP_STYLES = { light: createGoogleStyle(light), dark: createGoogleStyle(dark) };
 
 /** Sets a control or a card off from the map beneath it. */
-export const FLOATING_STYLE = { boxShadow: '0 2px 10px rgba(15, 20, 25, 0.16)' };
+export const FLOATING_STYLE = {
+  boxShadow: '0 0 0 1px rgba(255, 255, 255, 0.08), 0 2px 10px rgba(15, 20, 25, 0.16)',
+};

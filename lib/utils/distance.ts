@@ -10,7 +10,8 @@ const MILE_REGION_CODES = ['US', 'GB', 'LR', 'MM'];
 
 export const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
 const roundToTens = (value: number) => Math.max(10, Math.round(value / 10) * 10);
-const roundToTenths = (value: number) => Math.round(value * 10) / 10;
+const roundLargeUnit = (value: number) =>
+  value < 100 ? Math.round(value * 10) / 10 : Math.round(value);
 
 export function getRegionUnits(regionCode: string | null): Units {
   return regionCode && MILE_REGION_CODES.includes(regionCode) ? 'mi' : 'km';
@@ -34,9 +35,9 @@ export function convertDistance(
   if (units === 'mi') {
     const feet = roundToTens(distanceM / METERS_PER_FOOT);
     if (feet < 1_000) return { value: feet, unit: 'ft' };
-    return { value: roundToTenths(distanceM / METERS_PER_MILE), unit: 'mi' };
+    return { value: roundLargeUnit(distanceM / METERS_PER_MILE), unit: 'mi' };
   }
   const meters = roundToTens(distanceM);
   if (meters < 1_000) return { value: meters, unit: 'm' };
-  return { value: roundToTenths(distanceM / 1_000), unit: 'km' };
+  return { value: roundLargeUnit(distanceM / 1_000), unit: 'km' };
 }

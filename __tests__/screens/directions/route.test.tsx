@@ -3,11 +3,13 @@ import { Polyline } from 'react-native-maps';
 
 import { Icon } from '@/lib/components/ui/Icon';
 
-import { advanceTime, pressControl } from '../../support/app';
+import { advanceTime, pressControl, renderApp } from '../../support/app';
 import { buildPlace, buildRoute, PARIS } from '../../support/builders';
 import { DIRECTIONS_URL, PREMIUM_ROUTE, renderDirections } from '../../support/directions';
 import { isInCameraRegion } from '../../support/map';
-import { stubRoutes } from '../../support/server';
+import { stubPlaceDetail } from '../../support/places';
+import { getLastParams, getRequests, stubRoutes } from '../../support/server';
+import { services } from '../../support/services';
 
 function buildHours(opensAt, closesAt) {
   const [start, end] = [opensAt, closesAt].map((time) => `2027-01-14T${time}:00+01:00`);
@@ -42,6 +44,28 @@ test('the mode parameter selects the travel mode', async () => {
   await renderDirections({}, { url: `${DIRECTIONS_URL}?mode=drive` });
 
   expect(screen.getByRole('radio', { name: 'Drive · 2 min' })).toBeChecked();
+});
+
+describe('opened from Restaurant Detail', () => {
+  beforeEach(async () => {
+    stubPlaceDetail();
+    await renderApp({ url: '/p/Maison-Zaatar' });
+    await screen.findByText('4 min');
+  });
+
+  test('the routes come from the cache', async () => {
+    await pressControl('Directions');
+
+    expect(screen.getByText('310 m · arrive 19:04')).toBeOnTheScreen();
+    expect(getRequests('/directions')).toHaveLength(2);
+  });
+
+  test('the route starts from where the device has moved to', async () => {
+    services.location.getPosition.mockResolvedValue({ ...PARIS, lat: 48.86 });
+    await pressControl('Directions');
+
+    expect(getLastParams('/directions').originLat).toBe(48.86);
+  });
 });
 
 describe('arrival', () => {

@@ -51,5 +51,5 @@ function MapCanvas({ layout, ...props }: MapViewProps & { layout: LayoutRectangl
 }
 
 const styles = StyleSheet.create({
-  logo: { position: 'absolute', margin: 8, fontSize: 12, pointerEvents: 'none' },
+  logo: { position: 'absolute', zIndex: 2, margin: 8, fontSize: 12, pointerEvents: 'none' },
 });

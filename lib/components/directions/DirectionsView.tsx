@@ -13,7 +13,7 @@ import { RoutePanel } from './RoutePanel';
 const COLLAPSED_PANEL_HEIGHT = 364;
 const MAX_COLLAPSED_WINDOW_FRACTION = 0.6;
 /** What the expanded panel leaves below the status bar, for the header and Google's logo. */
-const MIN_MAP_HEIGHT = 140;
+const MIN_MAP_HEIGHT = 164;
 
 interface DirectionsViewProps {
   place: Place;

@@ -5,10 +5,8 @@ import { type TravelMode, travelModeValues } from '@/lib/api/schema';
 import { SegmentedControl } from '@/lib/components/ui';
 import type { RouteState } from '@/lib/hooks/useRoute';
 import { formatDuration } from '@/lib/i18n/format';
-import type { IconName } from '@/lib/theme/icons';
+import { TRAVEL_MODE_ICONS } from '@/lib/theme/icons';
 import { joinFacts } from '@/lib/utils/text';
-
-const MODE_ICONS: Record<TravelMode, IconName> = { walk: 'walk', drive: 'car' };
 
 interface ModeToggleProps {
   routeStates: Record<TravelMode, RouteState>;
@@ -22,7 +20,7 @@ export function ModeToggle({ routeStates, ...props }: ModeToggleProps) {
     const { route } = routeStates[mode];
     const duration = route && formatDuration(route.durationSeconds);
     const label = joinFacts([t(`directions.modes.${mode}`), duration]);
-    return { value: mode, label, icon: MODE_ICONS[mode] };
+    return { value: mode, label, icon: TRAVEL_MODE_ICONS[mode] };
   });
 
   return (

@@ -11,6 +11,8 @@ import { getEnclosingRegion } from '@/lib/utils/mapRegion';
 import { decodeRoutePath } from '@/lib/utils/route';
 
 const HEADER_HEIGHT = 56;
+/** The map above the panel is short, so the destination's pin needs more than the usual margin. */
+const VERTICAL_MARGIN_FACTOR = 1.5;
 
 interface RouteMapProps {
   place: Place;
@@ -30,9 +32,10 @@ export function RouteMap({ place, route, coveredHeight }: RouteMapProps) {
   // One memo, so that the route is fitted again when the free space changes, and only then.
   const routeProps = useMemo(() => {
     const routePath = route && decodeRoutePath(route);
+    const { center, span } = getEnclosingRegion([{ lat, lng }, ...(routePath ?? [])]);
     return {
       routePath,
-      camera: getEnclosingRegion([{ lat, lng }, ...(routePath ?? [])]),
+      camera: { center, span: { ...span, lat: span.lat * VERTICAL_MARGIN_FACTOR } },
       padding: { top: insets.top + HEADER_HEIGHT, bottom: coveredHeight },
     };
   }, [route, lat, lng, insets.top, coveredHeight]);

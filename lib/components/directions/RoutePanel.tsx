@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Touchable } from '@/lib/components/ui';
+import { FLOATING_STYLE } from '@/lib/theme/mapStyles';
 
 /** A released panel snaps to the height nearest to where its velocity takes it in this time. */
 const PROJECTION_SECONDS = 0.2;
@@ -40,7 +41,6 @@ export function RoutePanel({
   }, [height, targetHeight]);
 
   const dragGesture = Gesture.Pan()
-    .withTestId('route-panel-drag')
     .onUpdate(({ translationY }) => {
       height.set(Math.min(expandedHeight, Math.max(collapsedHeight, targetHeight - translationY)));
     })
@@ -55,7 +55,7 @@ export function RoutePanel({
     <Animated.View style={[styles.panel, animatedStyle]}>
       <View
         className="w-full max-w-content flex-1 rounded-t-3xl bg-surface pt-6"
-        style={{ paddingBottom: insets.bottom }}
+        style={[FLOATING_STYLE, { paddingBottom: insets.bottom }]}
       >
         {isExpandable && (
           <GestureDetector gesture={dragGesture}>

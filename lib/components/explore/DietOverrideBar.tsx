@@ -12,7 +12,7 @@ export function DietOverrideBar() {
   if (!diets) return null;
 
   return (
-    <View className="mx-gutter my-1 flex-row flex-wrap justify-between rounded-xl bg-accent-tint">
+    <View className="mx-gutter my-1 flex-row flex-wrap justify-between rounded-xl border border-border bg-accent-tint">
       <Button
         variant="text"
         size="medium"

@@ -30,18 +30,7 @@ export function ResultMap({ state, center, refresh, banners }: ResultMapProps) {
     center,
     state.search,
   );
-
-  function renderButton() {
-    if (pannedCenter && isOnline) {
-      const label = t('explore.map.searchArea');
-      return <MapButton icon="magnify" label={label} onPress={() => selectMapArea(pannedCenter)} />;
-    }
-    if (state.status === 'loading') {
-      return <MapButton isLoading icon="magnify" label={t('explore.map.searching')} />;
-    }
-    if (!state.search?.places.length) return null;
-    return <SummaryButton search={state.search} onPress={fitResults} />;
-  }
+  const canSearchArea = pannedCenter !== null && isOnline;
 
   return (
     <PlaceMap
@@ -53,13 +42,27 @@ export function ResultMap({ state, center, refresh, banners }: ResultMapProps) {
           ? t('explore.map.recenterOnCity', { city: namedArea.name })
           : t('explore.map.recenterOnDevice')
       }
+      summary={
+        !canSearchArea &&
+        state.search &&
+        places.length > 0 && <SummaryButton search={state.search} onPress={fitResults} />
+      }
       onRecenter={restoreNamedArea}
       onCameraChange={setCamera}
       onGestureEnd={setPannedCenter}
     >
       {banners}
       <MapNotice state={state} refresh={refresh} />
-      {renderButton()}
+      {canSearchArea && (
+        <MapButton
+          icon="magnify"
+          label={t('explore.map.searchArea')}
+          onPress={() => selectMapArea(pannedCenter)}
+        />
+      )}
+      {!canSearchArea && state.status === 'loading' && (
+        <MapButton isLoading icon="magnify" label={t('explore.map.searching')} />
+      )}
     </PlaceMap>
   );
 }

@@ -23,6 +23,8 @@ interface PlaceMapProps extends Pick<
   onCameraChange: (camera: MapCamera) => void;
   /** Floats at the top of the map. */
   children?: ReactNode;
+  /** Follows `children` while nothing is selected. On a small map it would cover the selected pin. */
+  summary?: ReactNode;
 }
 
 /** A map of `places` on which a pin opens its card, and a cluster zooms in or lists its places. */
@@ -32,6 +34,7 @@ export function PlaceMap({
   onRecenter,
   onCameraChange,
   children,
+  summary,
   ...mapProps
 }: PlaceMapProps) {
   const { MapView } = useServices();
@@ -72,6 +75,7 @@ export function PlaceMap({
       />
       <View className="absolute inset-x-0 top-1.5" style={styles.overlay}>
         {children}
+        {!firstPlace && summary}
       </View>
       <View className="absolute inset-0 justify-end" style={styles.overlay}>
         {!isListOpen && (
@@ -91,7 +95,7 @@ export function PlaceMap({
             // Each selection is laid out, and centred in the space that its panel leaves.
             key={selectedIds.join()}
             testID="map-selection"
-            className="max-h-[66%] px-3.5 pb-3.5"
+            className="max-h-[72%] px-3.5 pb-3.5"
             onLayout={(event) => handlePanelLayout(event, firstPlace)}
           >
             <SelectionPanel places={selectedPlaces} onClose={clearSelection} />
