@@ -15,10 +15,9 @@ func (s *Service) storeAppleToken(
 	if err != nil {
 		return err
 	}
-	return s.db.WithContext(ctx).Where("id = ?", userID).Updates(&userRow{
-		AppleClientID:       &owner.ClientID,
-		EncryptedAppleToken: s.appleCipher.Seal(nil, nil, []byte(refreshToken), []byte(userID)),
-	}).Error
+	encrypted := s.appleCipher.Seal(nil, nil, []byte(refreshToken), []byte(userID)) //nolint:gosec // The cipher generates the nonce.
+	return s.db.WithContext(ctx).Where("id = ?", userID).
+		Updates(&userRow{AppleClientID: &owner.ClientID, EncryptedAppleToken: encrypted}).Error
 }
 
 func (s *Service) revokeAppleToken(ctx context.Context, user userRow) error {

@@ -74,15 +74,17 @@ func (s *Server) ServeSocket(writer http.ResponseWriter, request *http.Request, 
 		return err
 	}
 	defer s.releaseSocket(clientAddress)
+	// Subscribing first means that a client misses no event after it sees the socket open.
+	subscription := s.hub.Subscribe(pubsub.ResyncTopic)
+	defer subscription.Close()
 
 	connection, err := upgrader.Upgrade(writer, request, nil)
 	if err != nil {
 		return fmt.Errorf("%w: %w", ErrBadHandshake, err)
 	}
-	client := client{accounts: s.accounts, socket: newSocket(connection), subscription: s.hub.Subscribe(pubsub.ResyncTopic)}
-	err = client.runLoop(s.ctx)
-	client.subscription.Close()
-	client.socket.closeWithCode(s.resolveCloseCode(err))
+	client := client{accounts: s.accounts, socket: newSocket(connection), subscription: subscription}
+	closeReason := client.runLoop(s.ctx)
+	client.socket.closeWithCode(s.resolveCloseCode(closeReason))
 	return nil
 }
 
