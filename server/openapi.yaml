@@ -5,7 +5,7 @@ info:
   description: |
     The contract between the Sumac app and its server. `npm run generate` derives the Go and
     TypeScript types from this file. A query parameter that is not declared here is refused.
-    A request body is at most 2 MiB (413 `request_too_large`), and no string in it may hold NUL.
+    A JSON body is at most 2 MiB (413 `request_too_large`), and no string in it may hold NUL.
 
     An operation with `security` answers 401 `unauthorized` to a token that is malformed, expired
     or revoked, even where the token is optional. Any other operation ignores the token.
@@ -128,6 +128,87 @@ paths:
           content:
             image/*:
               schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /places/{placeId}/diner-photos:
+    post:
+      operationId: uploadDinerPhoto
+      tags: [diner-photos]
+      summary: Submit a photo of a menu or a certificate. It appears once a moderator approves it.
+      description: |
+        Sending the same file again for the same place and kind changes nothing. After a 503, nothing
+        was stored, and the request can be repeated.
+
+        | Error | Cause |
+        | --- | --- |
+        | 403 `uploader_blocked` | A moderator has blocked the account's uploads. |
+        | 413 `photo_too_large` | More than 10 MiB (10,485,760 bytes). |
+        | 415 `photo_type_unsupported` | The content is not JPEG or PNG, whatever its declared type. |
+        | 422 `photo_too_many_pixels` | More than 50 million pixels. |
+        | 422 `photo_corrupt` | The file is truncated or malformed. |
+        | 429 `photo_limit_reached` | The account has sent 10 photos in the last 24 hours. |
+      security: [{ sessionToken: [] }]
+      parameters:
+        - $ref: '#/components/parameters/PlaceIdPath'
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [kind, photo]
+              properties:
+                kind: { $ref: '#/components/schemas/DinerPhotoKind' }
+                photo: { type: string, format: binary, description: A part with a file name. }
+      responses:
+        '202':
+          description: The photo is stored, and awaits review.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [photoId]
+                properties:
+                  photoId: { $ref: '#/components/schemas/DinerPhotoId' }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /diner-photos/{photoId}:
+    get:
+      operationId: getDinerPhoto
+      tags: [diner-photos]
+      summary: Download an approved photo. Any other gives 404 `not_found`.
+      parameters:
+        - name: photoId
+          in: path
+          required: true
+          schema: { $ref: '#/components/schemas/DinerPhotoId' }
+      responses:
+        '200':
+          description: Upright, without metadata, and at most 2,560 pixels on its longer side.
+          headers:
+            Cache-Control: { required: true, schema: { type: string } }
+          content:
+            image/jpeg:
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /reports:
+    post:
+      operationId: submitReport
+      tags: [reports]
+      summary: Tell the moderators about a place or a diner's photo.
+      description: |
+        Repeating a report that is still open, with the same note or none, changes nothing. An
+        account's 21st report in 24 hours gives 429 `report_limit_reached`. A `photoId` that is not
+        an approved photo of the place gives 404 `not_found`.
+      security: [{ sessionToken: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/Report' }
+      responses:
+        '204': { description: The report is stored. }
         default: { $ref: '#/components/responses/Failure' }
 
   /cities/suggestions:
@@ -544,6 +625,13 @@ components:
         - invalid_receipt
         - favorite_batch_too_large
         - favorite_limit_reached
+        - photo_type_unsupported
+        - photo_too_large
+        - photo_too_many_pixels
+        - photo_corrupt
+        - photo_limit_reached
+        - uploader_blocked
+        - report_limit_reached
         - invalid_signature
         - not_found
         - place_not_found
@@ -730,10 +818,22 @@ components:
         - $ref: '#/components/schemas/Place'
         - type: object
           required:
-            [photos, lockedPhotoCount, reviews, lockedReviewCount, weeklyHours, attributions]
+            [
+              photos,
+              lockedPhotoCount,
+              dinerPhotos,
+              reviews,
+              lockedReviewCount,
+              weeklyHours,
+              attributions,
+            ]
           properties:
             photos: { type: array, items: { $ref: '#/components/schemas/Photo' } }
             lockedPhotoCount: { type: integer }
+            dinerPhotos:
+              type: array
+              description: The latest 10 approved photos of each kind, newest first, on every tier.
+              items: { $ref: '#/components/schemas/DinerPhoto' }
             reviews:
               type: array
               description: Reviews that mention a diet come first.
@@ -784,6 +884,30 @@ components:
         authors: { type: array, items: { $ref: '#/components/schemas/Attribution' } }
         googleMapsUrl: { type: string }
         flagUrl: { type: string }
+
+    DinerPhotoId: { type: string, pattern: '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$' }
+    DinerPhotoKind: { type: string, enum: [menu, certificate] }
+
+    DinerPhoto:
+      type: object
+      required: [photoId, kind, url, createdAt]
+      properties:
+        photoId: { $ref: '#/components/schemas/DinerPhotoId' }
+        kind: { $ref: '#/components/schemas/DinerPhotoKind' }
+        url: { type: string, description: "Relative to the server's address." }
+        createdAt: { type: string, format: date-time, description: When it was uploaded. }
+
+    ReportReason: { type: string, enum: [closed, wrong_information, photo] }
+
+    Report:
+      type: object
+      description: '`photoId` is required if `reason` is `photo`, and refused otherwise.'
+      required: [placeId, reason]
+      properties:
+        placeId: { $ref: '#/components/schemas/PlaceId' }
+        reason: { $ref: '#/components/schemas/ReportReason' }
+        photoId: { $ref: '#/components/schemas/DinerPhotoId' }
+        note: { type: string, description: At most 500 code points after trimming. }
 
     Review:
       type: object

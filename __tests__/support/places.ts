@@ -6,6 +6,7 @@ export function buildPlaceDetail(overrides = {}) {
   return {
     photos: [],
     lockedPhotoCount: 0,
+    dinerPhotos: [],
     reviews: [],
     lockedReviewCount: 0,
     weeklyHours: [],

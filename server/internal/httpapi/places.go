@@ -26,6 +26,7 @@ func (h *handler) GetPlace(
 		Place:             h.buildPlaceResponse(source.Card, h.Now()),
 		Photos:            h.buildPhotos(source.ID, photos),
 		LockedPhotoCount:  lockedPhotoCount,
+		DinerPhotos:       []apigen.DinerPhoto{},
 		Reviews:           mapSlice(reviews, buildReview),
 		LockedReviewCount: lockedReviewCount,
 		WeeklyHours:       mapSlice(source.Hours.ListWeeklyHours(), buildDayHours),
