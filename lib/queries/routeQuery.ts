@@ -11,5 +11,10 @@ export function getRouteQuery(placeId: string, origin: Coordinates | null, mode:
       ? ({ signal }) =>
           getRoute({ placeId, originLat: origin.lat, originLng: origin.lng, mode }, signal)
       : skipToken,
+    // A user on the way keeps the route from the previous origin until the next loads, offline too.
+    placeholderData: (previousRoute, previousQuery) => {
+      const [, previousPlaceId, previousMode] = previousQuery?.queryKey ?? [];
+      return previousPlaceId === placeId && previousMode === mode ? previousRoute : undefined;
+    },
   });
 }

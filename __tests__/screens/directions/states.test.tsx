@@ -4,7 +4,7 @@ import { pressControl, renderApp } from '../../support/app';
 import { PARIS, TOKYO } from '../../support/builders';
 import { DIRECTIONS_URL, renderDirections } from '../../support/directions';
 import { getRequests, server, stallRequests, stubRoutes } from '../../support/server';
-import { services, setOnline } from '../../support/services';
+import { returnToForeground, services, setOnline } from '../../support/services';
 
 test('a skeleton shows while the route loads', async () => {
   stallRequests('/directions');
@@ -78,9 +78,11 @@ test('the route loads by itself after a reconnection', async () => {
   expect(await screen.findByText('4 min')).toBeOnTheScreen();
 });
 
-test('a loaded route stays offline', async () => {
+test('a loaded route stays while the device moves offline', async () => {
   await renderDirections();
   await setOnline(false);
+  services.location.getPosition.mockResolvedValue({ ...PARIS, lat: 48.858 });
+  await returnToForeground();
 
   expect(screen.getByText('4 min')).toBeOnTheScreen();
 });

@@ -168,6 +168,15 @@ describe('recentring', () => {
     expect(isInCameraRegion(PARIS)).toBe(true);
   });
 
+  test('follows a device that has moved since the search', async () => {
+    await renderMap();
+    services.location.getPosition.mockResolvedValue(MONTMARTRE);
+    await pressControl('Recentre on my location');
+    await advanceFrame();
+
+    expect(isInCameraRegion(MONTMARTRE)).toBe(true);
+  });
+
   test('returns from a map area to the city that it started in', async () => {
     await renderMap();
     await selectTokyo();

@@ -10,7 +10,9 @@ import { useMapResults } from '@/lib/hooks/useMapResults';
 import type { PlaceSearch } from '@/lib/hooks/usePlaceSearch';
 import { useSearchCamera } from '@/lib/hooks/useSearchCamera';
 import { formatDistance } from '@/lib/i18n/format';
+import { useServices } from '@/lib/services/services';
 import { restoreNamedArea, selectMapArea, useExploreStore } from '@/lib/stores/exploreStore';
+import { refreshLocation } from '@/lib/stores/locationStore';
 import { usePreferencesStore } from '@/lib/stores/preferencesStore';
 
 import { MapNotice } from './MapNotice';
@@ -23,6 +25,7 @@ interface ResultMapProps extends PlaceSearch {
 
 export function ResultMap({ state, center, refresh, banners }: ResultMapProps) {
   const { t } = useTranslation();
+  const { location } = useServices();
   const isOnline = useIsOnline();
   const namedArea = useExploreStore((exploreState) => exploreState.namedArea);
   const { places, circle } = useMapResults(state, center);
@@ -31,6 +34,11 @@ export function ResultMap({ state, center, refresh, banners }: ResultMapProps) {
     state.search,
   );
   const canSearchArea = pannedCenter !== null && isOnline;
+
+  function handleRecenter() {
+    restoreNamedArea();
+    if (namedArea.kind === 'device') void refreshLocation(location);
+  }
 
   return (
     <PlaceMap
@@ -47,7 +55,7 @@ export function ResultMap({ state, center, refresh, banners }: ResultMapProps) {
         state.search &&
         places.length > 0 && <SummaryButton search={state.search} onPress={fitResults} />
       }
-      onRecenter={restoreNamedArea}
+      onRecenter={handleRecenter}
       onCameraChange={setCamera}
       onGestureEnd={setPannedCenter}
     >
