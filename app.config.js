@@ -12,9 +12,31 @@ function readReleaseSetting(name) {
   return value;
 }
 
+/** Returns the platform settings that open `<SERVER_URL>/p/<placeId>` in the app. */
+function getLinkSettings({ ios, android }) {
+  const serverUrl = env.SERVER_URL;
+  if (!serverUrl) return {};
+  if (!/^https:\/\/[^/?#\s]+\/?$/i.test(serverUrl)) {
+    throw new Error(`SERVER_URL must be an HTTPS origin without a path, got "${serverUrl}"`);
+  }
+  const { hostname } = new URL(serverUrl);
+  const intentFilter = {
+    action: 'VIEW',
+    autoVerify: true,
+    category: ['BROWSABLE', 'DEFAULT'],
+    data: [{ scheme: 'https', host: hostname, pathPrefix: '/p/' }],
+  };
+
+  return {
+    ios: { ...ios, associatedDomains: [`applinks:${hostname}`] },
+    android: { ...android, intentFilters: [intentFilter] },
+  };
+}
+
 /** Adds the settings that come from the environment to app.json. See .env.example. */
 module.exports = ({ config }) => ({
   ...config,
+  ...getLinkSettings(config),
   plugins: [
     ...config.plugins,
     [
