@@ -32,7 +32,7 @@ test('a warning names each selected diet that is missing or disputed', async () 
   const dietTags = [buildTag('halal', DISPUTED), buildTag('vegan')];
   await renderDetail({ dietTags }, { diets: ['halal', 'vegan', 'gluten_free'] });
 
-  expect(screen.getByText("It isn't a match for: Halal, Gluten-free.")).toBeOnTheScreen();
+  expect(screen.getByText('Not a match for: Halal, Gluten-free')).toBeOnTheScreen();
 });
 
 test('a place that fits every selected diet has no warning', async () => {
@@ -49,7 +49,7 @@ test.each([
   await pressControl('Gluten-free', 'checkbox');
   await pressControl(/Maison Zaatar/);
 
-  expect(await screen.findByText("It isn't a match for: Gluten-free.")).toBeOnTheScreen();
+  expect(await screen.findByText('Not a match for: Gluten-free')).toBeOnTheScreen();
 });
 
 test('a place without tags says so, and keeps the disclaimer', async () => {

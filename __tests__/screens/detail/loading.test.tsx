@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressControl, renderApp } from '../../support/app';
-import { createDeferred } from '../../support/builders';
 import {
   findDetailHeading,
   openDetailFromCard,
@@ -10,14 +9,14 @@ import {
   renderDetail,
 } from '../../support/detail';
 import { buildReview, stubPlaceDetail } from '../../support/places';
-import { getRequests, server, stubSearch } from '../../support/server';
+import { getRequests, server, stallRequests, stubSearch } from '../../support/server';
 import { setOnline } from '../../support/services';
 
 const NOT_FOUND_TEXT = 'This place is no longer available';
 
 describe('opened from a card', () => {
   test("the card's data shows while the rest loads", async () => {
-    server.onGet(PLACE_ENDPOINT).reply(() => createDeferred().promise);
+    stallRequests(PLACE_ENDPOINT);
     await openDetailFromCard();
 
     expect(screen.getByTestId('detail-diet-tag')).toHaveTextContent(/Vegan/);
@@ -79,7 +78,7 @@ describe('opened from a link, with no card', () => {
   beforeEach(() => stubSearch({ places: [] }));
 
   test('Back works while the place loads', async () => {
-    server.onGet(PLACE_ENDPOINT).reply(() => createDeferred().promise);
+    stallRequests(PLACE_ENDPOINT);
     await renderApp({ url: PLACE_LINK });
     await screen.findByRole('progressbar');
 

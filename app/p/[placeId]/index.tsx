@@ -4,6 +4,7 @@ import { Attributions } from '@/lib/components/detail/Attributions';
 import { ContactButtons } from '@/lib/components/detail/ContactButtons';
 import {
   ClosureBanner,
+  DietMismatchBanner,
   OfflineBanner,
   PartialErrorBanner,
 } from '@/lib/components/detail/DetailBanners';
@@ -32,11 +33,12 @@ export default function PlaceDetailScreen() {
     <DetailLayout key={placeId} place={place} detail={detail}>
       <PlaceHeading place={place} priceLevel={detail?.priceLevel} />
       <ClosureBanner businessStatus={place.businessStatus} />
+      <DietMismatchBanner place={place} />
       <OfflineBanner hasDetail={detail !== undefined} />
+      {status === 'error' && <PartialErrorBanner onRetry={retry} />}
       {isOperational && <VisitFacts place={place} />}
       <DietSection place={place} />
       {status === 'loading' && <SectionsSkeleton />}
-      {status === 'error' && <PartialErrorBanner onRetry={retry} />}
       {detail && (
         <>
           <ContactButtons detail={detail} />

@@ -3,6 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { Place } from '@/lib/api/schema';
 import { Banner, Button } from '@/lib/components/ui';
 import { useIsOnline } from '@/lib/hooks/useIsOnline';
+import { useUserDiets } from '@/lib/hooks/useUserDiets';
+import { formatDietList } from '@/lib/i18n/format';
+import { matchesDiet } from '@/lib/utils/diets';
 
 export function ClosureBanner({ businessStatus }: Pick<Place, 'businessStatus'>) {
   const { t } = useTranslation();
@@ -15,6 +18,21 @@ export function ClosureBanner({ businessStatus }: Pick<Place, 'businessStatus'>)
       tone="danger"
       title={t(`place.status.${kind}`)}
       message={t(`detail.closure.${kind}`)}
+    />
+  );
+}
+
+/** A link or a favorite can open a place that the user's search would leave out. */
+export function DietMismatchBanner({ place }: { place: Place }) {
+  const { t } = useTranslation();
+  const unmatchedDiets = useUserDiets().filter((diet) => !matchesDiet(place, diet));
+  if (unmatchedDiets.length === 0) return null;
+
+  return (
+    <Banner
+      icon="alert-outline"
+      title={t('detail.diets.mismatchTitle')}
+      message={t('detail.diets.mismatchMessage', { diets: formatDietList(unmatchedDiets) })}
     />
   );
 }

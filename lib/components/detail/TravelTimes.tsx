@@ -21,10 +21,6 @@ export function TravelTimes({ place }: { place: Place }) {
     (status) => status === walk.status && status === drive.status,
   );
 
-  function retryFailedRoutes() {
-    for (const state of [walk, drive]) if (state.status === 'error') state.retry();
-  }
-
   if (sharedStatus) {
     return (
       <View className="grow basis-32">
@@ -33,10 +29,28 @@ export function TravelTimes({ place }: { place: Place }) {
     );
   }
 
+  if (walk.status === 'error' && drive.status === 'error') {
+    return (
+      <Touchable
+        className="grow basis-32"
+        onPress={() => [walk, drive].forEach(({ retry }) => retry())}
+      >
+        <Fact
+          icon="refresh"
+          value={t('detail.travel.modeStatus.error')}
+          valueColor="accent"
+          caption={t('detail.travel.status.error')}
+        />
+      </Touchable>
+    );
+  }
+
   return (
-    <View className="max-w-full flex-row flex-wrap gap-x-5">
-      <TravelTime placeId={place.placeId} mode="walk" state={walk} onRetry={retryFailedRoutes} />
-      <TravelTime placeId={place.placeId} mode="drive" state={drive} onRetry={retryFailedRoutes} />
+    <View className="max-w-full grow flex-row flex-wrap gap-x-2">
+      <View className="grow">
+        <TravelTime placeId={place.placeId} mode="walk" state={walk} />
+      </View>
+      <TravelTime placeId={place.placeId} mode="drive" state={drive} />
     </View>
   );
 }
@@ -45,10 +59,9 @@ interface TravelTimeProps {
   placeId: string;
   mode: TravelMode;
   state: RouteState;
-  onRetry: () => void;
 }
 
-function TravelTime({ placeId, mode, state, onRetry }: TravelTimeProps) {
+function TravelTime({ placeId, mode, state }: TravelTimeProps) {
   const { t } = useTranslation();
   const modeProps = { icon: TRAVEL_MODE_ICONS[mode], caption: t(`detail.travel.${mode}`) };
 
@@ -61,7 +74,7 @@ function TravelTime({ placeId, mode, state, onRetry }: TravelTimeProps) {
       );
     case 'error':
       return (
-        <Touchable aria-label={t(`detail.travel.spokenError.${mode}`)} onPress={onRetry}>
+        <Touchable aria-label={t(`detail.travel.spokenError.${mode}`)} onPress={state.retry}>
           <Fact {...modeProps} value={t('detail.travel.modeStatus.error')} valueColor="accent" />
         </Touchable>
       );

@@ -18,7 +18,7 @@ export function VisitFacts({ place }: { place: Place }) {
   const { label, detail } = formatOpenStatus(status, now);
 
   return (
-    <Card testID="detail-facts" className="flex-row flex-wrap items-center gap-x-4 px-3.5 py-2">
+    <Card testID="detail-facts" className="flex-row flex-wrap items-center gap-x-2 px-3.5 py-2">
       <View className="max-w-full grow">
         <Fact
           icon="clock-outline"

@@ -24,7 +24,12 @@ export function PhotoCarousel({ place, detail, height }: PhotoCarouselProps) {
   const [index, setIndex] = usePhotoIndex(urls);
 
   const renderPhoto = (url: string | null) => (
-    <PlacePhoto cuisine={place.cuisine} url={url} iconSize={64} className="flex-1" />
+    <PlacePhoto
+      cuisine={place.cuisine}
+      url={url}
+      iconSize={64}
+      className="pointer-events-none flex-1"
+    />
   );
   if (urls.length === 0) return <View style={{ height }}>{renderPhoto(null)}</View>;
 

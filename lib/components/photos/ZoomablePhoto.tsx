@@ -30,7 +30,7 @@ export function ZoomablePhoto({ url }: { url: string }) {
     <GestureDetector gesture={pinchGesture}>
       <View collapsable={false} className="flex-1 items-center justify-center overflow-hidden">
         {status === 'loading' && <Spinner color="white" />}
-        <Animated.View style={[StyleSheet.absoluteFill, animatedStyle]}>
+        <Animated.View style={[styles.frame, animatedStyle]}>
           <Image
             testID="photos-image"
             source={resolveServerUrl(url)}
@@ -47,3 +47,7 @@ export function ZoomablePhoto({ url }: { url: string }) {
     </GestureDetector>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { ...StyleSheet.absoluteFillObject, pointerEvents: 'none' },
+});
