@@ -53,12 +53,42 @@ paths:
           in: query
           description: Clamped to the result limit of the caller's tier, which is also the default.
           schema: { type: integer, minimum: 1 }
+        - name: openNow
+          in: query
+          description: Only places that are open now. A place with unknown hours is left out.
+          schema: { type: boolean }
+        - name: verifiedOnly
+          in: query
+          description: Only places verified for every one of `diets`, or without `diets` for any.
+          schema: { type: boolean }
+        - name: dedicatedOnly
+          in: query
+          description: Only places dedicated to every one of `diets`, or without `diets` to any.
+          schema: { type: boolean }
       responses:
         '200':
-          description: Matches sorted by distance, then by name.
+          description: Matches sorted by distance, then by name. Filters apply before `limit`.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/SearchResult' }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /places/find:
+    get:
+      operationId: findPlacesByName
+      tags: [find]
+      summary: Find up to 10 restaurants by name within 30 km, whatever their diets.
+      description: If the provider fails and no cached name fits, the answer is 503.
+      parameters:
+        - $ref: '#/components/parameters/TextQuery'
+        - $ref: '#/components/parameters/CenterLat'
+        - $ref: '#/components/parameters/CenterLng'
+      responses:
+        '200':
+          description: Names that hold every word of `query` come first. Then the nearest do.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/NameSearchResult' }
         default: { $ref: '#/components/responses/Failure' }
 
   /places/lookup:
@@ -103,6 +133,70 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/PlaceDetail' }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /places/{placeId}/votes:
+    post:
+      operationId: castVotes
+      tags: [contributions]
+      summary: Confirm or reject diets at a place. Votes on the other diets are unchanged.
+      description: |
+        Each vote replaces the caller's earlier one on its diet whole, `isWholeMenu` included, if
+        `createdAt` is later or absent. Otherwise it is ignored without an error, so a request can
+        be repeated. An unknown or retired `placeId` gives 404 `place_not_found`.
+      security: [{ sessionToken: [] }]
+      parameters:
+        - $ref: '#/components/parameters/PlaceIdPath'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [votes]
+              properties:
+                votes:
+                  type: array
+                  description: At most one for each diet.
+                  maxItems: 8
+                  items: { $ref: '#/components/schemas/DietVote' }
+                createdAt: { $ref: '#/components/schemas/Timestamp' }
+      responses:
+        '200':
+          description: All the place's tags, recounted.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [dietTags]
+                properties:
+                  dietTags: { type: array, items: { $ref: '#/components/schemas/DietTag' } }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /places/{placeId}/rating:
+    post:
+      operationId: ratePlace
+      tags: [contributions]
+      summary: Rate a place, with the `createdAt` rule and the errors of a vote.
+      security: [{ sessionToken: [] }]
+      parameters:
+        - $ref: '#/components/parameters/PlaceIdPath'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [stars]
+              properties:
+                stars: { type: integer, minimum: 1, maximum: 5 }
+                createdAt: { $ref: '#/components/schemas/Timestamp' }
+      responses:
+        '200':
+          description: The diners' rating of the place, recounted.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DinerRating' }
         default: { $ref: '#/components/responses/Failure' }
 
   /places/{placeId}/photos/{index}:
@@ -396,7 +490,9 @@ paths:
       operationId: deleteAccount
       tags: [account]
       summary: Delete the account with its sessions, preferences and favorites.
-      description: Its purchases can be restored on another account.
+      description: |
+        Its ratings are removed, and its votes keep counting with no link to it. Its purchases can
+        be restored on another account.
       security: [{ sessionToken: [] }]
       responses:
         '204': { description: The account is deleted. The next sign-in gets a new user id. }
@@ -479,6 +575,22 @@ paths:
         '200': { $ref: '#/components/responses/CurrentFavorites' }
         default: { $ref: '#/components/responses/Failure' }
 
+  /me/contributions/{placeId}:
+    get:
+      operationId: getContribution
+      tags: [contributions]
+      summary: Get the caller's votes and stars for a place. Any other id gives an empty answer.
+      security: [{ sessionToken: [] }]
+      parameters:
+        - $ref: '#/components/parameters/PlaceIdPath'
+      responses:
+        '200':
+          description: The caller's current answers.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Contribution' }
+        default: { $ref: '#/components/responses/Failure' }
+
   /me/entitlement:
     get:
       operationId: getEntitlement
@@ -518,8 +630,9 @@ paths:
       tags: [live]
       summary: Open a WebSocket that says when data has changed.
       description: |
-        The client sends `LiveClientMessage` and the server `LiveServerMessage`, as JSON text. A
-        socket may stay signed out. Too many sockets give 429 `rate_limited` before the upgrade.
+        The client sends `LiveClientMessage` and `WatchPlacesMessage`, and the server
+        `LiveServerMessage` and `PlaceChangedMessage`, as JSON text. A socket may stay signed out.
+        Too many sockets give 429 `rate_limited` before the upgrade.
 
         Close code 4401 means that the token is malformed, expired or revoked: do not send it again.
         After any other code, reconnect with backoff.
@@ -697,7 +810,16 @@ components:
 
     DietTag:
       type: object
-      required: [diet, providerSignal, confirmCount, rejectCount, state, isMatch]
+      required:
+        - diet
+        - providerSignal
+        - confirmCount
+        - rejectCount
+        - state
+        - isMatch
+        - isMixed
+        - isDedicated
+        - lastConfirmedAt
       properties:
         diet: { $ref: '#/components/schemas/Diet' }
         providerSignal: { type: boolean }
@@ -707,6 +829,51 @@ components:
         isMatch:
           type: boolean
           description: Whether a search for `diet` includes the place.
+        isMixed:
+          type: boolean
+          description: The tag has votes of both kinds, and is neither verified nor disputed.
+        isDedicated:
+          type: boolean
+          description: The whole menu suits `diet`, by diners' answers or Google's primary type.
+        lastConfirmedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: |
+            Midnight UTC on the day of the latest confirmation, so format it in UTC. A time of day
+            could identify the voter. Null without a confirmation, or if deleted accounts left no date.
+
+    DietVote:
+      type: object
+      required: [diet, vote]
+      properties:
+        diet: { $ref: '#/components/schemas/Diet' }
+        vote: { type: string, enum: [confirm, reject] }
+        isWholeMenu:
+          type: boolean
+          description: Whether the whole menu suits `diet`. Absent is no answer. Ignored on a reject.
+
+    DinerRating:
+      type: object
+      required: [dinerRating, dinerRatingCount]
+      properties:
+        dinerRating: { type: number, format: double, nullable: true }
+        dinerRatingCount: { type: integer }
+
+    Contribution:
+      type: object
+      required: [votes, stars, updatedAt]
+      properties:
+        votes:
+          type: array
+          description: In the order of `Diet`.
+          items: { $ref: '#/components/schemas/DietVote' }
+        stars: { type: integer, minimum: 1, maximum: 5, nullable: true }
+        updatedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The latest `createdAt` of these answers. Stamp a new answer later than this.
 
     OpenInterval:
       type: object
@@ -731,6 +898,8 @@ components:
         - businessStatus
         - rating
         - ratingCount
+        - dinerRating
+        - dinerRatingCount
         - photoUrl
         - dietTags
         - openIntervals
@@ -753,6 +922,12 @@ components:
           enum: [operational, closed_temporarily, closed_permanently]
         rating: { type: number, format: double, nullable: true, description: Google's rating. }
         ratingCount: { type: integer }
+        dinerRating:
+          type: number
+          format: double
+          nullable: true
+          description: The mean of our diners' stars, unrounded. Null when there are none.
+        dinerRatingCount: { type: integer }
         photoUrl:
           type: string
           nullable: true
@@ -786,7 +961,7 @@ components:
 
     SearchResult:
       type: object
-      required: [places, radiusM, limit, isStale, isPartial]
+      required: [places, radiusM, limit, isStale, isPartial, nearestMatch]
       properties:
         places: { type: array, items: { $ref: '#/components/schemas/NearbyPlace' } }
         radiusM: { type: integer, description: The radius after clamping. }
@@ -795,6 +970,28 @@ components:
         isPartial:
           type: boolean
           description: Part of the area is not covered yet. Repeating the search continues it.
+        nearestMatch:
+          description: Null unless `places` is empty and the cache has a match within 100 km.
+          nullable: true
+          x-go-type: NearestMatch
+          allOf: [{ $ref: '#/components/schemas/NearestMatch' }]
+
+    NearestMatch:
+      type: object
+      description: The nearest known place beyond the radius that satisfies every filter.
+      required: [lat, lng, distanceM, locality]
+      properties:
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        distanceM: { type: number, format: double }
+        locality: { type: string, description: The district or city. Empty when unknown. }
+
+    NameSearchResult:
+      type: object
+      required: [places, isStale]
+      properties:
+        places: { type: array, maxItems: 10, items: { $ref: '#/components/schemas/NearbyPlace' } }
+        isStale: { type: boolean, description: The provider failed and the cache answered. }
 
     PlaceLookup:
       type: object
@@ -1095,14 +1292,36 @@ components:
         type: { type: string, enum: [authenticate] }
         sessionToken: { type: string }
 
+    WatchPlacesMessage:
+      type: object
+      description: |
+        Replaces the set of places whose changes the socket receives, signed in or not. More than
+        200 ids close the socket with code 1008.
+      required: [type, placeIds]
+      properties:
+        type: { type: string, enum: [watch_places] }
+        placeIds: { type: array, maxItems: 200, items: { $ref: '#/components/schemas/PlaceId' } }
+
+    PlaceChangedMessage:
+      description: The new values of a watched place. An older change never follows a newer one.
+      type: object
+      required: [type, placeId, dietTags, dinerRating, dinerRatingCount]
+      properties:
+        type: { type: string, enum: [place_changed] }
+        placeId: { $ref: '#/components/schemas/PlaceId' }
+        dietTags: { type: array, items: { $ref: '#/components/schemas/DietTag' } }
+        dinerRating: { type: number, format: double, nullable: true }
+        dinerRatingCount: { type: integer }
+
     LiveServerMessage:
       type: object
       required: [type]
       properties:
         type:
           type: string
-          enum: [ready, resync, favorites_changed, preferences_changed, entitlement_changed]
+          enum:
+            [ready, resync, watching, favorites_changed, preferences_changed, entitlement_changed]
           description: |
             `ready` answers `authenticate`, and `resync` says that messages may have been lost:
-            after either, fetch everything again. The others name the resource to fetch again, and
-            also reach the device that made the change.
+            after either, fetch everything again. `watching` answers `watch_places`. The others name
+            the resource to fetch again, and also reach the device that made the change.

@@ -14,6 +14,9 @@ export function buildTag(diet, overrides = {}) {
     rejectCount: 0,
     state: 'unverified',
     isMatch: true,
+    isMixed: false,
+    isDedicated: false,
+    lastConfirmedAt: null,
     ...overrides,
   };
 }
@@ -32,6 +35,8 @@ export function buildPlace({ name = 'Maison Zaatar', ...overrides } = {}) {
     businessStatus: 'operational',
     rating: 4.7,
     ratingCount: 812,
+    dinerRating: null,
+    dinerRatingCount: 0,
     photoUrl: null,
     dietTags: [buildTag('vegan')],
     openIntervals: [{ start: '2027-01-14T11:00:00+01:00', end: '2027-01-14T22:30:00+01:00' }],
@@ -49,6 +54,7 @@ export function buildSearchResult(overrides = {}) {
     limit: 20,
     isStale: false,
     isPartial: false,
+    nearestMatch: null,
     ...overrides,
   };
 }

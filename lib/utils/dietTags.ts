@@ -15,6 +15,9 @@ function createEmptyTag(diet: Diet): DietTag {
     rejectCount: 0,
     state: 'unverified',
     isMatch: false,
+    isMixed: false,
+    isDedicated: false,
+    lastConfirmedAt: null,
   };
 }
 

@@ -14,6 +14,8 @@ export function pickCardFields(place: Place): Place {
     businessStatus: place.businessStatus,
     rating: place.rating,
     ratingCount: place.ratingCount,
+    dinerRating: place.dinerRating,
+    dinerRatingCount: place.dinerRatingCount,
     photoUrl: place.photoUrl,
     dietTags: place.dietTags,
     openIntervals: place.openIntervals,

@@ -43,15 +43,17 @@ func TestSearchReturnsTheFieldsOfACard(t *testing.T) {
 	source.Address, source.Locality, source.CountryCode = "1 High St", "London", "GB"
 	source.Rating, source.RatingCount = 4.5, 12
 
-	assert.JSONEq(t, `{"radiusM": 3000, "limit": 20, "isStale": false, "isPartial": false, "places": [{
+	assert.JSONEq(t, `{"radiusM": 3000, "limit": 20, "isStale": false, "isPartial": false, "nearestMatch": null, "places": [{
 		"placeId": "sofra", "name": "sofra", "distanceM": 250,
 		`+fmt.Sprintf(`"lat": %v, "lng": %v,`, source.Location.Lat, source.Location.Lng)+`
 		"address": "1 High St", "locality": "London", "countryCode": "GB", "cuisine": "turkish",
 		"businessStatus": "operational", "rating": 4.5, "ratingCount": 12, "photoUrl": null,
 		"openIntervals": [], "isAlwaysOpen": false, "hoursValidUntil": null, "utcOffsetMinutes": null,
-		"dietTags": [
-			{"diet": "halal", "providerSignal": true, "confirmCount": 0, "rejectCount": 0, "state": "unverified", "isMatch": true}
-		]
+		"dinerRating": null, "dinerRatingCount": 0,
+		"dietTags": [{
+			"diet": "halal", "providerSignal": true, "confirmCount": 0, "rejectCount": 0, "state": "unverified",
+			"isMatch": true, "isMixed": false, "isDedicated": false, "lastConfirmedAt": null
+		}]
 	}]}`, startSearchServer(t, source).Get(t, searchTarget).Body)
 }
 
