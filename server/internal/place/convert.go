@@ -59,8 +59,9 @@ func convertCard(source googlemaps.Place, fetchedAt time.Time) Card {
 			ServesWine:           source.ServesWine,
 			ServesCocktails:      source.ServesCocktails,
 		}),
-		Hours:     convertHours(source, fetchedAt),
-		FetchedAt: fetchedAt,
+		PrimaryDiet: diet.FindPrimaryDiet(source.PrimaryType),
+		Hours:       convertHours(source, fetchedAt),
+		FetchedAt:   fetchedAt,
 	}
 }
 

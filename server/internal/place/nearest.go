@@ -11,20 +11,9 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
-	"sumac/internal/cuisine"
-	"sumac/internal/diet"
 	"sumac/internal/geo"
 	"sumac/internal/textnorm"
 )
-
-// Query selects the nearest Limit places inside Area that match every one of Diets.
-type Query struct {
-	Area  geo.Circle
-	Diets []diet.Diet
-	// Cuisine is empty to accept any.
-	Cuisine cuisine.Cuisine
-	Limit   int
-}
 
 // Match is a place that satisfies a Query.
 type Match struct {
@@ -33,36 +22,80 @@ type Match struct {
 	DistanceM float64
 }
 
-// FindNearest returns the operational eateries that satisfy query and were fetched after
-// fetchedAfter, sorted by distance, then by name.
+// FindNearest returns the places that satisfy query and were fetched after fetchedAfter. Like every
+// Find method, it sorts by distance, then by name.
 func (s *Store) FindNearest(ctx context.Context, query Query, fetchedAfter time.Time) ([]Match, error) {
-	center := query.Area.Center
-	statement := s.db.WithContext(ctx).Model(&contentRow{}).
-		Where("position <@ cube_enlarge(to_position(?, ?), ?, 3)", center.Lat, center.Lng, query.Area.RadiusM).
-		Where("is_eatery and business_status = ? and fetched_at > ?", Operational, fetchedAfter)
-	for _, selected := range query.Diets {
-		if !selected.IsValid() {
-			return nil, fmt.Errorf("query.Diets holds the unknown value %q", selected)
-		}
-		// The planner uses a diet's partial index only if the condition repeats its literal.
-		statement = statement.Where("matching_diets @> '{" + string(selected) + "}'")
-	}
-	if query.Cuisine != "" {
-		// The inequality is the predicate of the cuisine index.
-		statement = statement.Where("cuisine = ? and cuisine <> 'other'", query.Cuisine)
-	}
+	return findMatches(s.db.WithContext(ctx).Where("fetched_at > ?", fetchedAfter), query)
+}
 
+// FindStaleDinerTagged returns the places with a confirmation that satisfy query, and that
+// FindNearest omits for their age.
+func (s *Store) FindStaleDinerTagged(ctx context.Context, query Query, cutoff time.Time) ([]Match, error) {
+	return findMatches(s.db.WithContext(ctx).Where("is_diner_tagged and fetched_at <= ?", cutoff), query)
+}
+
+// FindBeyond returns the places farther than minDistanceM that satisfy query, and that a search
+// around them would return or refresh.
+func (s *Store) FindBeyond(ctx context.Context, query Query, minDistanceM float64, cutoff time.Time) ([]Match, error) {
+	center := query.Area.Center
+	return findMatches(s.db.WithContext(ctx).
+		Where("position <-> to_position(?, ?) > ?", center.Lat, center.Lng, minDistanceM).
+		Where("(is_diner_tagged or fetched_at > ?)", cutoff), query)
+}
+
+// FindByIDs returns the operational eateries of any age among placeIDs that are inside area.
+func (s *Store) FindByIDs(ctx context.Context, area geo.Circle, placeIDs []string) ([]Match, error) {
+	if len(placeIDs) == 0 {
+		return nil, nil
+	}
+	return findMatches(s.db.WithContext(ctx).Where("place_id in ?", placeIDs), Query{Area: area, Limit: len(placeIDs)})
+}
+
+// FindByNameWords returns the places of any age that satisfy query and whose name holds every one
+// of words, which come from FoldName.
+func (s *Store) FindByNameWords(ctx context.Context, query Query, words []string) ([]Match, error) {
+	statement := s.db.WithContext(ctx)
+	for _, word := range words {
+		statement = statement.Where("strpos(folded_name, ?) > 0", word)
+	}
+	return findMatches(statement, query)
+}
+
+// findMatches returns the matches of query that also satisfy the conditions of statement.
+func findMatches(statement *gorm.DB, query Query) ([]Match, error) {
+	const rowLimitGrowth = 4
+	statement, err := query.addConditions(statement.Model(&contentRow{}))
+	if err != nil {
+		return nil, err
+	}
+	statement = statement.Session(&gorm.Session{})
+
+	// One read is enough, unless content over a week old lets closed places through the conditions.
+	for rowLimit := query.Limit; ; rowLimit *= rowLimitGrowth {
+		cards, err := readNearestCards(statement, query.Area.Center, rowLimit)
+		if err != nil {
+			return nil, err
+		}
+		isExhausted := len(cards) < rowLimit
+		cards = slices.DeleteFunc(cards, query.rejectsHours)
+		if isExhausted || len(cards) >= query.Limit {
+			return rankCards(cards, query), nil
+		}
+	}
+}
+
+func readNearestCards(statement *gorm.DB, center geo.Point, rowLimit int) ([]Card, error) {
 	// Ordering by name too would rule out the nearest-neighbour scan, so ties are broken in Go.
 	// The subquery hides the limit from the planner, which underestimates the rows in the box and
 	// would otherwise choose to sort them all.
 	var cards []Card
 	err := statement.Order(clause.OrderBy{Expression: gorm.Expr(
-		"position <-> to_position(?, ?) fetch first (select ?::int) rows with ties", center.Lat, center.Lng, query.Limit,
+		"position <-> to_position(?, ?) fetch first (select ?::int) rows with ties", center.Lat, center.Lng, rowLimit,
 	)}).Find(&cards).Error
 	if err != nil {
 		return nil, fmt.Errorf("find nearest places: %w", err)
 	}
-	return rankCards(cards, query), nil
+	return cards, nil
 }
 
 // rankCards drops the cards in the corners of the index's bounding box, then sorts and truncates.

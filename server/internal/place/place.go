@@ -46,14 +46,17 @@ type Card struct {
 	RatingCount int
 	PhotoCount  int
 	// StatedDiets are the diets that the provider's data states directly, without the implied ones.
-	StatedDiets DietArray      `gorm:"type:text[]"`
-	Hours       hours.Schedule `gorm:"serializer:json"`
-	FetchedAt   time.Time
+	StatedDiets DietArray `gorm:"type:text[]"`
+	// PrimaryDiet is the diet of the provider's primary type, or empty.
+	PrimaryDiet  diet.Diet
+	DinerSummary DinerSummary   `gorm:"serializer:json"`
+	Hours        hours.Schedule `gorm:"serializer:json"`
+	FetchedAt    time.Time
 }
 
-// DietTags returns the place's tags. Responses and the matching_diets column both derive from it.
+// DietTags returns the place's tags. Responses and the columns that searches filter on derive from it.
 func (c Card) DietTags() []diet.Tag {
-	return diet.BuildTags(c.StatedDiets, nil)
+	return diet.BuildTags(c.StatedDiets, c.PrimaryDiet, c.DinerSummary.Votes)
 }
 
 // Details is the part of a Place that only its own page shows. It is stored as JSON, so its JSON

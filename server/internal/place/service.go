@@ -82,9 +82,9 @@ func (s *Service) fetchPlace(ctx context.Context, placeID string) (Place, error)
 
 	// Google can answer with a newer id, but links and users' data hold the requested one.
 	source.ID = placeID
-	fetched := ConvertGooglePlace(source, fetchedAt)
-	if err := s.store.Upsert(ctx, fetched); err != nil {
+	if err := s.store.Upsert(ctx, ConvertGooglePlace(source, fetchedAt)); err != nil {
 		return Place{}, err
 	}
-	return fetched, nil
+	// Only the stored place has its votes, its ratings and its hidden status.
+	return s.store.Get(ctx, placeID)
 }

@@ -10,8 +10,6 @@ import (
 
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
-
-	"sumac/internal/diet"
 )
 
 // ErrNotCached means that the store has no content for a place id.
@@ -23,14 +21,6 @@ type placeRow struct {
 }
 
 func (placeRow) TableName() string { return "places" }
-
-type contentRow struct {
-	Card
-	MatchingDiets DietArray `gorm:"type:text[]"`
-	Details       Details   `gorm:"serializer:json"`
-}
-
-func (contentRow) TableName() string { return "place_contents" }
 
 // Store reads and writes cached places.
 type Store struct {
@@ -55,27 +45,32 @@ func (s *Store) Get(ctx context.Context, placeID string) (Place, error) {
 	return Place{Card: row.Card, Details: row.Details}, nil
 }
 
-// Upsert stores places, except over content that was fetched later.
+// Upsert stores the provider's data on places, except over content that was fetched later. The
+// places keep their votes, their ratings and their hidden status.
 func (s *Store) Upsert(ctx context.Context, places ...Place) error {
 	if len(places) == 0 {
 		return nil
 	}
-	contents := mapSlice(places, func(place Place) contentRow {
-		return contentRow{Card: place.Card, MatchingDiets: diet.ListMatches(place.DietTags()), Details: place.Details}
-	})
 	// Concurrent upserts overlap, and would deadlock unless all lock their rows in the same order.
-	slices.SortFunc(contents, func(a, b contentRow) int { return strings.Compare(a.ID, b.ID) })
-	contents = slices.CompactFunc(contents, func(a, b contentRow) bool { return a.ID == b.ID })
-	ids := mapSlice(contents, func(content contentRow) placeRow { return placeRow{ID: content.ID} })
+	places = slices.SortedFunc(slices.Values(places), func(a, b Place) int { return strings.Compare(a.ID, b.ID) })
+	places = slices.CompactFunc(places, func(a, b Place) bool { return a.ID == b.ID })
+	placeIDs := mapSlice(places, func(source Place) string { return source.ID })
+	idRows := mapSlice(placeIDs, func(placeID string) placeRow { return placeRow{ID: placeID} })
 
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := tx.Clauses(buildUpsertClause("places.retired_at is not null")).Create(&ids).Error; err != nil {
+		// This also locks the rows that it does not update, so no recount can follow the read below.
+		if err := tx.Clauses(buildUpsertClause("places.retired_at is not null")).Create(&idRows).Error; err != nil {
 			return err
 		}
+		states, err := NewStore(tx).loadLocalStates(ctx, placeIDs)
+		if err != nil {
+			return err
+		}
+		contents := mapSlice(places, func(source Place) contentRow { return buildContentRow(source, states[source.ID]) })
 		return tx.Clauses(buildUpsertClause("place_contents.fetched_at <= excluded.fetched_at")).Create(&contents).Error
 	})
 	if err != nil {
-		return fmt.Errorf("upsert %d places: %w", len(contents), err)
+		return fmt.Errorf("upsert %d places: %w", len(places), err)
 	}
 	return nil
 }

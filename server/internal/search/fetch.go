@@ -78,17 +78,12 @@ func (s *Service) cachePages(ctx context.Context, request fetchRequest, fetchedA
 	var pageToken string
 	var lastDistanceM float64
 	for pageCount := 1; ; pageCount++ {
-		page, err := s.fetchPage(ctx, request, pageToken)
+		page, err := s.cachePage(ctx, request, pageToken, fetchedAt)
 		if err != nil {
 			return 0, err
 		}
-		places := make([]place.Place, len(page.Places))
-		for index, source := range page.Places {
-			places[index] = place.ConvertGooglePlace(source, fetchedAt)
-			lastDistanceM = request.center.DistanceTo(places[index].Location)
-		}
-		if err := s.places.Upsert(ctx, places...); err != nil {
-			return 0, err
+		if placeCount := len(page.Places); placeCount > 0 {
+			lastDistanceM = request.center.DistanceTo(page.Places[placeCount-1].Location.Point())
 		}
 
 		pageToken = page.NextPageToken
@@ -100,6 +95,20 @@ func (s *Service) cachePages(ctx context.Context, request fetchRequest, fetchedA
 			return fetchRadiusM, nil
 		}
 	}
+}
+
+func (s *Service) cachePage(
+	ctx context.Context, request fetchRequest, pageToken string, fetchedAt time.Time,
+) (googlemaps.SearchPage, error) {
+	page, err := s.fetchPage(ctx, request, pageToken)
+	if err != nil {
+		return googlemaps.SearchPage{}, err
+	}
+	places := make([]place.Place, len(page.Places))
+	for index, source := range page.Places {
+		places[index] = place.ConvertGooglePlace(source, fetchedAt)
+	}
+	return page, s.places.Upsert(ctx, places...)
 }
 
 func (s *Service) fetchPage(ctx context.Context, request fetchRequest, pageToken string) (googlemaps.SearchPage, error) {

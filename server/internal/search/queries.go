@@ -73,6 +73,10 @@ func listQueryGroups(query place.Query) []queryGroup {
 	if query.Cuisine != "" {
 		groups = append(groups, buildCuisineGroup(query.Cuisine))
 	}
+	if query.DedicatedOnly && len(query.Diets) == 0 {
+		// Without votes, only a vegan or vegetarian restaurant is dedicated.
+		groups = append(groups, dietQueryGroups[diet.Vegetarian])
+	}
 	if len(groups) == 0 {
 		return []queryGroup{{restaurantQuery}}
 	}

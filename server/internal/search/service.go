@@ -41,24 +41,37 @@ type Result struct {
 	IsStale bool
 	// IsPartial means that coverage still has gaps. Repeating the search continues to fill them.
 	IsPartial bool
+	// NearestMatch is the nearest cached match beyond the radius. It is nil unless Matches is empty.
+	NearestMatch *place.Match
 }
 
 // Service runs searches. It is safe for concurrent use.
 type Service struct {
-	db       *gorm.DB
-	places   *place.Store
-	provider *googlemaps.Client
-	config   Config
-	now      func() time.Time
-	logger   *slog.Logger
-	searches coalesce.Group[Result]
-	fetches  coalesce.Group[struct{}]
+	db           *gorm.DB
+	places       *place.Store
+	placeService *place.Service
+	provider     *googlemaps.Client
+	config       Config
+	now          func() time.Time
+	logger       *slog.Logger
+	searches     coalesce.Group[Result]
+	fetches      coalesce.Group[struct{}]
+	nameFetches  coalesce.Group[[]string]
 }
 
 // NewService returns a Service that caches the results of provider in db.
 func NewService(db *gorm.DB, provider *googlemaps.Client, config Config, now func() time.Time, logger *slog.Logger) *Service {
 	config.TimeBudget = cmp.Or(config.TimeBudget, defaultTimeBudget)
-	return &Service{db: db, places: place.NewStore(db), provider: provider, config: config, now: now, logger: logger}
+	places := place.NewStore(db)
+	return &Service{
+		db:           db,
+		places:       places,
+		placeService: place.NewService(places, provider, config.Freshness, now),
+		provider:     provider,
+		config:       config,
+		now:          now,
+		logger:       logger,
+	}
 }
 
 // FindPlaces returns the matches of query. It returns googlemaps.ErrUnavailable if the provider
@@ -71,11 +84,15 @@ func (s *Service) FindPlaces(ctx context.Context, query place.Query) (Result, er
 		if errors.Is(err, googlemaps.ErrUnavailable) {
 			return s.findStalePlaces(ctx, query, err)
 		}
+		if err == nil && len(result.Matches) == 0 {
+			err = s.addNearestMatch(ctx, query, &result)
+		}
 		return result, err
 	})
 }
 
-// runRounds alternates between reading the cache and filling gaps in its coverage.
+// runRounds alternates between reading the cache and filling gaps in its coverage. Diner-tagged
+// places that are still stale after that get one more round.
 func (s *Service) runRounds(ctx context.Context, query place.Query) (Result, error) {
 	budgetCtx, cancel := context.WithTimeout(ctx, s.config.TimeBudget)
 	defer cancel()
@@ -89,13 +106,16 @@ func (s *Service) runRounds(ctx context.Context, query place.Query) (Result, err
 			return Result{}, err
 		}
 		requests := planRound(groups, cached.coverage, cached.disc)
-		if len(requests) == 0 {
-			return Result{Matches: cached.matches}, nil
+		hasTime := budgetCtx.Err() == nil
+		switch {
+		case hasTime && len(requests) > 0 && roundCount < s.config.MaxRounds:
+			err = s.runFetches(budgetCtx, requests)
+		case hasTime && len(cached.staleMatches) > 0 && roundCount <= s.config.MaxRounds:
+			err = s.refreshPlaces(budgetCtx, cached.staleMatches)
+		default:
+			return Result{Matches: cached.matches, IsPartial: len(requests) > 0 || len(cached.staleMatches) > 0}, nil
 		}
-		if roundCount >= s.config.MaxRounds || budgetCtx.Err() != nil {
-			return Result{Matches: cached.matches, IsPartial: true}, nil
-		}
-		if err := s.runFetches(budgetCtx, requests); err != nil && !isBudgetError(err) {
+		if err != nil && !isBudgetError(err) {
 			return Result{}, err
 		}
 	}
@@ -104,16 +124,4 @@ func (s *Service) runRounds(ctx context.Context, query place.Query) (Result, err
 // isBudgetError tells the end of the time budget from the timeout of a provider call.
 func isBudgetError(err error) bool {
 	return errors.Is(err, context.DeadlineExceeded) && !errors.Is(err, googlemaps.ErrUnavailable)
-}
-
-func (s *Service) findStalePlaces(ctx context.Context, query place.Query, providerErr error) (Result, error) {
-	matches, err := s.places.FindNearest(ctx, query, time.Time{})
-	if err != nil {
-		return Result{}, err
-	}
-	if len(matches) == 0 {
-		return Result{}, providerErr
-	}
-	s.logger.WarnContext(ctx, "search served stale places", "error", providerErr)
-	return Result{Matches: matches, IsStale: true}, nil
 }

@@ -13,7 +13,7 @@ import (
 func renderTags(t *testing.T, statedDiets []diet.Diet, votes map[diet.Diet]diet.VoteCounts) string {
 	t.Helper()
 	var view placeView
-	view.MatchingTags, view.DisputedTags = buildTagViews(diet.BuildTags(statedDiets, votes))
+	view.MatchingTags, view.DisputedTags = buildTagViews(diet.BuildTags(statedDiets, "", votes))
 	var page strings.Builder
 	require.NoError(t, placePage.Execute(&page, view))
 	return page.String()

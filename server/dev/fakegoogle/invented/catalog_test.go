@@ -37,7 +37,7 @@ func listMatchingDiets(place fakegoogle.Place) []diet.Diet {
 	if place.BusinessStatus != "" || !cuisine.IsEatery(place.Types[0], place.Types) {
 		return nil
 	}
-	return diet.ListMatches(diet.BuildTags(detectSignals(place), nil))
+	return diet.ListMatches(diet.BuildTags(detectSignals(place), "", nil))
 }
 
 func listEntries(centerName string, radiusM float64) []*fakegoogle.Entry {
