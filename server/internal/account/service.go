@@ -66,11 +66,16 @@ func NewService(db *gorm.DB, options Options) (*Service, error) {
 	return &Service{db: db, options: options, sessionKey: sessionKey, appleCipher: appleCipher}, nil
 }
 
-// DeleteUser deletes the account and its data in one statement, through the foreign keys. It then
-// revokes Apple's token, and only logs a failure to do so.
-func (s *Service) DeleteUser(ctx context.Context, userID string) error {
+// DeleteUser deletes the account and its data in one transaction: beforeDelete handles the data
+// that a foreign key cannot. It then revokes Apple's token, and only logs a failure to do so.
+func (s *Service) DeleteUser(ctx context.Context, userID string, beforeDelete func(tx *gorm.DB) error) error {
 	var deleted userRow
-	err := s.db.WithContext(ctx).Clauses(clause.Returning{}).Delete(&deleted, "id = ?", userID).Error
+	err := WriteUserData(ctx, s.db, userID, func(tx *gorm.DB) error {
+		if err := beforeDelete(tx); err != nil {
+			return err
+		}
+		return tx.Clauses(clause.Returning{}).Delete(&deleted, "id = ?", userID).Error
+	})
 	if err != nil {
 		return fmt.Errorf("delete user: %w", err)
 	}

@@ -15,8 +15,6 @@ output-options:
   # Tags of openapi.yaml that have no generated handler, one a line.
   exclude-tags:
     - callback
-    - contributions
-    - find
     - diner-photos
     - live
     - reports

@@ -4,6 +4,7 @@ import (
 	"sumac/internal/billing"
 	"sumac/internal/city"
 	"sumac/internal/config"
+	"sumac/internal/contribution"
 	"sumac/internal/database"
 	"sumac/internal/directions"
 	"sumac/internal/favorite"
@@ -39,22 +40,23 @@ func (a *App) wireServices(settings config.Config, options Options) error {
 	searchConfig := search.Config{Freshness: settings.PlaceFreshness, MaxRounds: settings.SearchMaxRounds}
 
 	a.Router, err = httpapi.NewRouter(settings, httpapi.Dependencies{
-		Logger:      options.Logger,
-		Now:         options.Now,
-		Pool:        a.pool,
-		Accounts:    accounts,
-		Billing:     billing.NewService(db, options.ReceiptVerifier),
-		Cities:      city.NewService(provider),
-		Directions:  directions.NewService(places, provider),
-		Favorites:   favorite.NewStore(db),
-		Notifier:    live.NewNotifier(a.relay),
-		Photos:      photo.NewService(places, provider),
-		PhotoSigner: photoSigner,
-		Places:      places,
-		Preferences: preference.NewStore(db),
-		Search:      search.NewService(db, provider, searchConfig, options.Now, options.Logger),
-		Site:        &web.Site{Settings: settings, Now: options.Now, Places: places, PhotoSigner: photoSigner},
-		Sockets:     a.sockets,
+		Logger:        options.Logger,
+		Now:           options.Now,
+		Pool:          a.pool,
+		Accounts:      accounts,
+		Billing:       billing.NewService(db, options.ReceiptVerifier),
+		Cities:        city.NewService(provider),
+		Contributions: contribution.NewService(db, places, options.Now),
+		Directions:    directions.NewService(places, provider),
+		Favorites:     favorite.NewStore(db),
+		Notifier:      live.NewNotifier(a.relay),
+		Photos:        photo.NewService(places, provider),
+		PhotoSigner:   photoSigner,
+		Places:        places,
+		Preferences:   preference.NewStore(db),
+		Search:        search.NewService(db, provider, searchConfig, options.Now, options.Logger),
+		Site:          &web.Site{Settings: settings, Now: options.Now, Places: places, PhotoSigner: photoSigner},
+		Sockets:       a.sockets,
 	})
 	return err
 }

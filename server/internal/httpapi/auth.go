@@ -3,9 +3,13 @@ package httpapi
 import (
 	"context"
 
+	"gorm.io/gorm"
+
 	"sumac/internal/account"
 	"sumac/internal/apigen"
+	"sumac/internal/contribution"
 	"sumac/internal/identity"
+	"sumac/internal/place"
 )
 
 // SignInWithGoogle handles POST /auth/google.
@@ -65,10 +69,18 @@ func (h *handler) DeleteAccount(
 	ctx context.Context, _ apigen.DeleteAccountRequestObject,
 ) (apigen.DeleteAccountResponseObject, error) {
 	userID := getSession(ctx).User.ID
-	if err := h.Accounts.DeleteUser(ctx, userID); err != nil {
+	var recountedCards []place.Card
+	err := h.Accounts.DeleteUser(ctx, userID, func(tx *gorm.DB) (err error) {
+		recountedCards, err = contribution.DetachUser(ctx, tx, userID)
+		return err
+	})
+	if err != nil {
 		return nil, err
 	}
 	h.Notifier.CloseRevokedSockets(userID)
+	for _, card := range recountedCards {
+		h.notifyWatchers(card)
+	}
 	return apigen.DeleteAccount204Response{}, nil
 }
 

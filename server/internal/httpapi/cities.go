@@ -13,7 +13,7 @@ import (
 func (h *handler) SuggestCities(
 	ctx context.Context, request apigen.SuggestCitiesRequestObject,
 ) (apigen.SuggestCitiesResponseObject, error) {
-	query, err := parseCityQuery(request.Params.Query)
+	query, err := parseTextQuery(request.Params.Query)
 	if err != nil {
 		return nil, err
 	}
@@ -40,7 +40,7 @@ func (h *handler) GetCityCenter(
 func (h *handler) GeocodeCity(
 	ctx context.Context, request apigen.GeocodeCityRequestObject,
 ) (apigen.GeocodeCityResponseObject, error) {
-	query, err := parseCityQuery(request.Params.Query)
+	query, err := parseTextQuery(request.Params.Query)
 	if err != nil {
 		return nil, err
 	}
@@ -56,7 +56,7 @@ func (h *handler) GeocodeCity(
 	}, nil
 }
 
-func parseCityQuery(text string) (city.Query, error) {
+func parseTextQuery(text string) (city.Query, error) {
 	query, err := city.ParseQuery(text)
 	if err != nil {
 		return "", newParameterError("query", text, err.Error())

@@ -24,6 +24,8 @@ func (h *handler) buildPlaceResponse(card place.Card, now time.Time) apigen.Plac
 		BusinessStatus:   apigen.PlaceBusinessStatus(card.BusinessStatus),
 		Rating:           card.Rating,
 		RatingCount:      card.RatingCount,
+		DinerRating:      card.DinerSummary.ComputeRating(),
+		DinerRatingCount: card.DinerSummary.RatingCount,
 		DietTags:         buildDietTagResponses(card.DietTags()),
 		OpenIntervals:    buildIntervalResponses(availability.OpenIntervals),
 		IsAlwaysOpen:     availability.IsAlwaysOpen,
@@ -36,16 +38,26 @@ func (h *handler) buildPlaceResponse(card place.Card, now time.Time) apigen.Plac
 	return response
 }
 
+func (h *handler) buildNearbyPlaces(matches []place.Match) []apigen.NearbyPlace {
+	now := h.Now()
+	return mapSlice(matches, func(match place.Match) apigen.NearbyPlace {
+		return apigen.NearbyPlace{Place: h.buildPlaceResponse(match.Card, now), DistanceM: match.DistanceM}
+	})
+}
+
 func buildDietTagResponses(tags []diet.Tag) []apigen.DietTag {
 	responses := make([]apigen.DietTag, len(tags))
 	for index, tag := range tags {
 		responses[index] = apigen.DietTag{
-			Diet:           apigen.Diet(tag.Diet),
-			ProviderSignal: tag.ProviderSignal,
-			ConfirmCount:   tag.ConfirmCount,
-			RejectCount:    tag.RejectCount,
-			State:          apigen.DietTagState(tag.State),
-			IsMatch:        tag.IsMatch,
+			Diet:            apigen.Diet(tag.Diet),
+			ProviderSignal:  tag.ProviderSignal,
+			ConfirmCount:    tag.ConfirmCount,
+			RejectCount:     tag.RejectCount,
+			State:           apigen.DietTagState(tag.State),
+			IsMatch:         tag.IsMatch,
+			IsMixed:         tag.IsMixed,
+			IsDedicated:     tag.IsDedicated,
+			LastConfirmedAt: omitZero(tag.LastConfirmedOn),
 		}
 	}
 	return responses

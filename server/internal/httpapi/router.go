@@ -18,6 +18,7 @@ import (
 	"sumac/internal/billing"
 	"sumac/internal/city"
 	"sumac/internal/config"
+	"sumac/internal/contribution"
 	"sumac/internal/directions"
 	"sumac/internal/favorite"
 	"sumac/internal/live"
@@ -30,22 +31,23 @@ import (
 
 // Dependencies holds what the handlers call.
 type Dependencies struct {
-	Logger      *slog.Logger
-	Now         func() time.Time
-	Pool        *sql.DB
-	Accounts    *account.Service
-	Billing     *billing.Service
-	Cities      *city.Service
-	Directions  *directions.Service
-	Favorites   *favorite.Store
-	Notifier    *live.Notifier
-	Photos      *photo.Service
-	PhotoSigner *photo.Signer
-	Places      *place.Service
-	Preferences *preference.Store
-	Search      *search.Service
-	Site        *web.Site
-	Sockets     *live.Server
+	Logger        *slog.Logger
+	Now           func() time.Time
+	Pool          *sql.DB
+	Accounts      *account.Service
+	Billing       *billing.Service
+	Cities        *city.Service
+	Contributions *contribution.Service
+	Directions    *directions.Service
+	Favorites     *favorite.Store
+	Notifier      *live.Notifier
+	Photos        *photo.Service
+	PhotoSigner   *photo.Signer
+	Places        *place.Service
+	Preferences   *preference.Store
+	Search        *search.Service
+	Site          *web.Site
+	Sockets       *live.Server
 }
 
 // handler implements apigen.StrictServerInterface.

@@ -20,7 +20,7 @@ const (
 )
 
 var (
-	errProtocolViolation = errors.New("client sent malformed JSON or too many messages")
+	errProtocolViolation = errors.New("client sent malformed JSON, too many messages or too many place ids")
 	errSlowClient        = errors.New("client's event buffer is full")
 )
 
@@ -32,6 +32,8 @@ type client struct {
 	// sessionID and userTopic are empty while the socket is signed out.
 	sessionID string
 	userTopic pubsub.Topic
+	// sentRevisions holds, for the topic of each watched place, the revision that was sent last.
+	sentRevisions map[pubsub.Topic]int64
 }
 
 // runLoop serves the socket and returns the reason to close it.
@@ -70,10 +72,14 @@ func (c *client) handleMessage(ctx context.Context, data []byte) error {
 	if json.Unmarshal(data, &message) != nil {
 		return errProtocolViolation
 	}
-	if message.Type == apigen.LiveClientMessageTypeAuthenticate {
+	switch string(message.Type) {
+	case string(apigen.LiveClientMessageTypeAuthenticate):
 		return c.authenticateSocket(ctx, message.SessionToken)
+	case string(apigen.WatchPlacesMessageTypeWatchPlaces):
+		return c.watchPlaces(data)
+	default:
+		return nil
 	}
-	return nil
 }
 
 func (c *client) authenticateSocket(ctx context.Context, sessionToken string) error {
@@ -82,7 +88,7 @@ func (c *client) authenticateSocket(ctx context.Context, sessionToken string) er
 		return err
 	}
 	c.sessionID, c.userTopic = session.ID, buildUserTopic(session.User.ID)
-	c.subscription.SetTopics(pubsub.ResyncTopic, c.userTopic)
+	c.updateSubscription()
 	// The second check of the session catches a sign-out that preceded the subscription.
 	return c.sendIfAuthorized(ctx, encodeHint(apigen.LiveServerMessageTypeReady))
 }
@@ -94,7 +100,7 @@ func (c *client) handleEvent(ctx context.Context, event pubsub.Event) error {
 	case c.userTopic:
 		return c.sendIfAuthorized(ctx, event.Payload)
 	default:
-		return c.sendPayload(event.Payload)
+		return c.sendPlaceChange(event)
 	}
 }
 

@@ -1,5 +1,5 @@
-// Package live serves the WebSocket that tells the app when its data has changed. Its messages are
-// hints without data, so a client that misses one loses nothing: it fetches again on reconnect.
+// Package live serves the WebSocket that tells the app when its data has changed. A client that
+// misses a message loses nothing: it fetches again on reconnect.
 package live
 
 import (

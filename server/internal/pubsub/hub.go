@@ -19,6 +19,8 @@ const ResyncTopic Topic = "resync"
 type Event struct {
 	Topic   Topic           `json:"topic"`
 	Payload json.RawMessage `json:"payload,omitempty"`
+	// Revision orders the events of a topic whose payloads replace each other. Otherwise it is 0.
+	Revision int64 `json:"revision,omitempty"`
 }
 
 // Hub routes events to the subscriptions of one instance. It is safe for concurrent use.
