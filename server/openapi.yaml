@@ -620,6 +620,10 @@ paths:
               required: [receipt]
               properties:
                 receipt: { type: string, minLength: 1, maxLength: 65536 }
+                keepOwner:
+                  type: boolean
+                  x-go-type-skip-optional-pointer: true
+                  description: Gives 409 `receipt_in_use` instead of taking it from another account.
       responses:
         '200': { $ref: '#/components/responses/CurrentEntitlement' }
         default: { $ref: '#/components/responses/Failure' }
@@ -736,6 +740,7 @@ components:
         - unauthorized
         - invalid_identity_token
         - invalid_receipt
+        - receipt_in_use
         - favorite_batch_too_large
         - favorite_limit_reached
         - photo_type_unsupported

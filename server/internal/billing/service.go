@@ -2,6 +2,7 @@ package billing
 
 import (
 	"context"
+	"errors"
 	"fmt"
 
 	"gorm.io/gorm"
@@ -9,6 +10,9 @@ import (
 
 	"sumac/internal/account"
 )
+
+// ErrReceiptInUse means that another account owns the purchase that a receipt proves.
+var ErrReceiptInUse = errors.New("receipt belongs to another account")
 
 type purchaseRow struct {
 	Purchase
@@ -29,8 +33,11 @@ func NewService(db *gorm.DB, verifier Verifier) *Service {
 }
 
 // RedeemReceipt makes userID the only owner of the purchase that receipt proves. It returns the
-// users who gained or lost the purchase.
-func (s *Service) RedeemReceipt(ctx context.Context, userID, receipt string) (affectedUserIDs []string, err error) {
+// users who gained or lost the purchase. With keepOwner, it returns ErrReceiptInUse instead of
+// taking the purchase from another user.
+func (s *Service) RedeemReceipt(
+	ctx context.Context, userID, receipt string, keepOwner bool,
+) (affectedUserIDs []string, err error) {
 	purchase, err := s.verifier.VerifyReceipt(ctx, receipt)
 	if err != nil {
 		return nil, err
@@ -48,6 +55,9 @@ func (s *Service) RedeemReceipt(ctx context.Context, userID, receipt string) (af
 		}).Create(&stored).Error
 		if err != nil {
 			return err
+		}
+		if keepOwner && stored.UserID != nil && *stored.UserID != userID {
+			return ErrReceiptInUse
 		}
 		return tx.Model(&purchaseRow{}).Where("id = ?", purchase.ID).Update("user_id", userID).Error
 	})

@@ -19,7 +19,8 @@ func (h *handler) GetEntitlement(
 func (h *handler) RedeemReceipt(
 	ctx context.Context, request apigen.RedeemReceiptRequestObject,
 ) (apigen.RedeemReceiptResponseObject, error) {
-	affectedUserIDs, err := h.Billing.RedeemReceipt(ctx, getSession(ctx).User.ID, request.Body.Receipt)
+	affectedUserIDs, err := h.Billing.RedeemReceipt(
+		ctx, getSession(ctx).User.ID, request.Body.Receipt, request.Body.KeepOwner)
 	if err != nil {
 		return nil, err
 	}

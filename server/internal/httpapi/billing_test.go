@@ -1,6 +1,7 @@
 package httpapi_test
 
 import (
+	"net/http"
 	"strings"
 	"sync"
 	"testing"
@@ -83,6 +84,29 @@ func TestRestoringOnAnotherAccountMovesThePurchase(t *testing.T) {
 
 	assert.Equal(t, buildPremiumEntitlement(1), phone.Server.SignIn(t, otherSubject).RedeemReceipt(t, receipt))
 	assert.Equal(t, freeEntitlement, getEntitlement(t, phone))
+}
+
+func sendReceiptKeepingOwner(t *testing.T, client apitest.Client, receipt string) apitest.Response {
+	t.Helper()
+	return client.Send(t, http.MethodPost, "/me/purchases", apigen.RedeemReceiptJSONBody{Receipt: receipt, KeepOwner: true})
+}
+
+func TestKeepOwnerLeavesThePurchaseWithItsAccount(t *testing.T) {
+	phone, receipt := startWithMonthlyPlan(t)
+
+	response := sendReceiptKeepingOwner(t, phone.Server.SignIn(t, otherSubject), receipt)
+
+	apitest.RequireError(t, response, http.StatusConflict, apigen.ErrorCodeReceiptInUse)
+	assert.Equal(t, buildPremiumEntitlement(1), getEntitlement(t, phone))
+}
+
+func TestKeepOwnerAcceptsANewReceiptAndItsReplay(t *testing.T) {
+	phone, receipt := startSignedIn(t), apitest.BuildReceipt("monthly")
+
+	for range 2 {
+		response := sendReceiptKeepingOwner(t, phone, receipt)
+		assert.Equal(t, buildPremiumEntitlement(1), apitest.DecodeJSON[apigen.Entitlement](t, response, http.StatusOK))
+	}
 }
 
 func TestReceiptSentByTwoAccountsAtOnceBelongsToOne(t *testing.T) {

@@ -48,6 +48,7 @@ var errorMappings = []struct {
 	{photo.ErrNotFound, http.StatusNotFound, apigen.ErrorCodeNotFound},
 	{place.ErrNotFound, http.StatusNotFound, apigen.ErrorCodePlaceNotFound},
 	{city.ErrNotFound, http.StatusNotFound, apigen.ErrorCodeCityNotFound},
+	{billing.ErrReceiptInUse, http.StatusConflict, apigen.ErrorCodeReceiptInUse},
 	{favorite.ErrLimitReached, http.StatusConflict, apigen.ErrorCodeFavoriteLimitReached},
 	{errRequestTooLarge, http.StatusRequestEntityTooLarge, apigen.ErrorCodeRequestTooLarge},
 	{errRateLimited, http.StatusTooManyRequests, apigen.ErrorCodeRateLimited},
