@@ -58,10 +58,27 @@ func (s Socket) SendToken(tb testing.TB, sessionToken string) {
 	require.NoError(tb, s.WriteJSON(message))
 }
 
+// WatchPlaces sends a watch_places message, and requires that the next message is its answer.
+func (s Socket) WatchPlaces(tb testing.TB, placeIDs ...string) {
+	tb.Helper()
+	message := apigen.WatchPlacesMessage{Type: apigen.WatchPlacesMessageTypeWatchPlaces, PlaceIds: placeIDs}
+	require.NoError(tb, s.WriteJSON(message))
+	s.RequireMessage(tb, apigen.LiveServerMessageTypeWatching)
+}
+
+// ReadPlaceChange requires that the next message is a place_changed, and returns it.
+func (s Socket) ReadPlaceChange(tb testing.TB) apigen.PlaceChangedMessage {
+	tb.Helper()
+	message, err := readNextMessage[apigen.PlaceChangedMessage](s)
+	require.NoError(tb, err)
+	require.Equal(tb, apigen.PlaceChangedMessageTypePlaceChanged, message.Type)
+	return message
+}
+
 // RequireMessage requires that the next message has expectedType.
 func (s Socket) RequireMessage(tb testing.TB, expectedType apigen.LiveServerMessageType) {
 	tb.Helper()
-	message, err := s.readNextMessage()
+	message, err := readNextMessage[apigen.LiveServerMessage](s)
 	require.NoError(tb, err)
 	require.Equal(tb, expectedType, message.Type)
 }
@@ -69,13 +86,13 @@ func (s Socket) RequireMessage(tb testing.TB, expectedType apigen.LiveServerMess
 // RequireClose requires that the server closes the socket with expectedCode, before any message.
 func (s Socket) RequireClose(tb testing.TB, expectedCode int) {
 	tb.Helper()
-	message, err := s.readNextMessage()
+	message, err := readNextMessage[apigen.LiveServerMessage](s)
 	require.True(tb, websocket.IsCloseError(err, expectedCode), "message is %v, error is %v", message, err)
 }
 
-func (s Socket) readNextMessage() (message apigen.LiveServerMessage, err error) {
-	if err = s.SetReadDeadline(time.Now().Add(WaitTimeout)); err == nil {
-		err = s.ReadJSON(&message)
+func readNextMessage[Message any](socket Socket) (message Message, err error) {
+	if err = socket.SetReadDeadline(time.Now().Add(WaitTimeout)); err == nil {
+		err = socket.ReadJSON(&message)
 	}
 	return message, err
 }

@@ -85,3 +85,16 @@ func TestRejectionNeverAddsMatch(t *testing.T) {
 		assert.Subset(t, matchesBefore, ListMatches(BuildTags(stated, "", votes)))
 	})
 }
+
+func TestTagIsMixedWhenBothKindsOfVoteGiveNoVerdict(t *testing.T) {
+	for counts, expected := range map[VoteCounts]bool{
+		buildCounts(1, 1): true,
+		buildCounts(5, 2): true,
+		buildCounts(4, 0): false,
+		buildCounts(0, 2): false,
+		buildCounts(6, 2): false,
+		buildCounts(1, 3): false,
+	} {
+		assert.Equal(t, expected, BuildTags(nil, "", votesByDiet{Halal: counts})[0].IsMixed, "%+v", counts)
+	}
+}

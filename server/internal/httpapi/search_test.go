@@ -31,8 +31,11 @@ func searchPlaces(t *testing.T, server *apitest.Server, parameters string) apige
 
 func searchPlaceIDs(t *testing.T, server *apitest.Server, parameters string) []string {
 	t.Helper()
-	var placeIDs []string
-	for _, found := range searchPlaces(t, server, parameters).Places {
+	return listNearbyIDs(searchPlaces(t, server, parameters).Places)
+}
+
+func listNearbyIDs(places []apigen.NearbyPlace) (placeIDs []string) {
+	for _, found := range places {
 		placeIDs = append(placeIDs, found.PlaceID)
 	}
 	return placeIDs
