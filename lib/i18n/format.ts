@@ -3,8 +3,8 @@ import { minutesInHour } from 'date-fns/constants';
 import { formatDistance as formatTimeDistance } from 'date-fns/formatDistance';
 import { enUS } from 'date-fns/locale/en-US';
 
-import type { Diet } from '@/lib/api/schema';
-import { convertDistance, type Units } from '@/lib/utils/distance';
+import type { Diet, Units } from '@/lib/api/schema';
+import { convertDistance } from '@/lib/utils/distance';
 import { getTravelMinutes } from '@/lib/utils/route';
 
 import { i18n } from '.';

@@ -1,6 +1,4 @@
-import type { Coordinates } from '@/lib/api/schema';
-
-export type Units = 'km' | 'mi';
+import type { Coordinates, Units } from '@/lib/api/schema';
 
 export const EARTH_RADIUS_M = 6_371_008.8;
 const METERS_PER_MILE = 1_609.344;

@@ -40,7 +40,9 @@ export function FavoriteList({ favorites }: { favorites: Favorite[] }) {
 
   const handleViewableItems = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken<ListItem>[] }) =>
-      setVisibleIds(viewableItems.map(({ key }) => key)),
+      setVisibleIds(
+        viewableItems.filter(({ item }) => item?.type === 'place').map(({ key }) => key),
+      ),
     [],
   );
 

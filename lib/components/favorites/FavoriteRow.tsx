@@ -26,27 +26,30 @@ export const FavoriteRow = memo(function FavoriteRow({ placeId }: { placeId: str
   return (
     <View testID="favorite-row" className="px-gutter pb-2.5">
       <SwipeToRemove itemKey={placeId} onRemove={handleRemove}>
-        {savedPlace?.place && !savedPlace.isRetired ? (
-          <CompactPlaceCard
-            place={savedPlace.place}
-            action={
-              <IconButton
-                icon="bag-suitcase-outline"
-                color="accent"
-                label={t('favorites.chooseTripFor', { name })}
-                onPress={() => openTripSheet(placeId)}
-              />
-            }
-            {...actionProps}
-          />
-        ) : (
-          <UnavailablePlaceCard
-            name={name}
-            isRetired={savedPlace?.isRetired ?? false}
-            onRemove={handleRemove}
-            {...actionProps}
-          />
-        )}
+        {(isSwiped) =>
+          savedPlace?.place && !savedPlace.isRetired ? (
+            <CompactPlaceCard
+              place={savedPlace.place}
+              isPressIgnored={isSwiped}
+              action={
+                <IconButton
+                  icon="bag-suitcase-outline"
+                  color="accent"
+                  label={t('favorites.chooseTripFor', { name })}
+                  onPress={() => openTripSheet(placeId)}
+                />
+              }
+              {...actionProps}
+            />
+          ) : (
+            <UnavailablePlaceCard
+              name={name}
+              isRetired={savedPlace?.isRetired ?? false}
+              onRemove={handleRemove}
+              {...actionProps}
+            />
+          )
+        }
       </SwipeToRemove>
     </View>
   );

@@ -14,7 +14,8 @@ interface SwipeToRemoveProps {
   /** Identifies the item, because the list reuses a row for other items. */
   itemKey: string;
   onRemove: () => void;
-  children: ReactNode;
+  /** While `isSwiped` the card must ignore presses, or the release that ends a swipe opens it. */
+  children: (isSwiped: boolean) => ReactNode;
 }
 
 /** Reveals Remove behind a card. Screen readers skip it: give the card an accessibility action. */
@@ -40,10 +41,9 @@ export function SwipeToRemove({ itemKey, onRemove, children }: SwipeToRemoveProp
       overshootFriction={8}
       containerStyle={styles.container}
       onSwipeableOpenStartDrag={() => setSwipedKey(itemKey)}
-      onSwipeableWillClose={() => setSwipedKey(null)}
+      onSwipeableClose={() => setSwipedKey(null)}
     >
-      {/* The release that ends a swipe must not press the card. */}
-      <View style={swipedKey === itemKey && styles.inert}>{children}</View>
+      {children(swipedKey === itemKey)}
     </Swipeable>
   );
 }
@@ -67,6 +67,5 @@ function RemoveAction({ onPress }: { onPress: () => void }) {
 
 const styles = StyleSheet.create({
   container: { overflow: 'visible' },
-  inert: { pointerEvents: 'box-only' },
   action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 4, borderRadius: 16 },
 });

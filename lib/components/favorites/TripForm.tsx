@@ -44,6 +44,7 @@ export function TripForm({ favorite }: { favorite: Favorite }) {
             <Chip
               key={getTripKey(label)}
               role="radio"
+              variant="outlined"
               label={label ?? t('favorites.trip.none')}
               icon={label === null ? undefined : 'bag-suitcase'}
               isSelected={getTripKey(label) === getTripKey(favorite.tripLabel)}

@@ -12,13 +12,13 @@ import { joinFacts } from '@/lib/utils/text';
 import { DietBadges } from './DietBadges';
 import { GoogleRating } from './GoogleRating';
 import { OpenStatusText } from './OpenStatusText';
-import { type AccessibilityActionProps, PlaceCardFrame } from './PlaceCardFrame';
+import { PlaceCardFrame, type RowProps } from './PlaceCardFrame';
 import { PlacePhoto } from './PlacePhoto';
 
 /** Keeps content clear of a button in the card's corner. */
 const CORNER_CLEARANCE = { marginEnd: 28 };
 
-interface CompactPlaceCardProps extends AccessibilityActionProps {
+interface CompactPlaceCardProps extends RowProps {
   /** The card shows the distance of a `NearbyPlace`, and the locality of any other. */
   place: Place | NearbyPlace;
   /** An icon button for the corner below the heart. */
@@ -28,7 +28,7 @@ interface CompactPlaceCardProps extends AccessibilityActionProps {
 export const CompactPlaceCard = memo(function CompactPlaceCard({
   place,
   action,
-  ...actionProps
+  ...rowProps
 }: CompactPlaceCardProps) {
   const { t } = useTranslation();
   const units = usePreferencesStore((state) => state.units);
@@ -48,7 +48,7 @@ export const CompactPlaceCard = memo(function CompactPlaceCard({
           </View>
         </>
       }
-      {...actionProps}
+      {...rowProps}
     >
       <View className="flex-row gap-3 p-2.5">
         <PlacePhoto
@@ -69,7 +69,7 @@ export const CompactPlaceCard = memo(function CompactPlaceCard({
           </View>
           <OpenStatusText hours={place} />
           <View style={action !== undefined && [CORNER_CLEARANCE, { minHeight: 24 }]}>
-            <DietBadges tags={place.dietTags} maxCount={2} />
+            <DietBadges tags={place.dietTags} isCompact />
           </View>
         </View>
       </View>

@@ -10,12 +10,12 @@ import { moveToFront } from '@/lib/utils/arrays';
 
 interface DietBadgesProps {
   tags: DietTag[];
-  /** Includes the badge that counts the rest. The diets being searched for always show. */
-  maxCount?: number;
+  /** Shows two badges instead of three, and omits the count of the rest if it would be a third. */
+  isCompact?: boolean;
 }
 
-/** The diets that a place matches, with the ones being searched for first. */
-export function DietBadges({ tags, maxCount = 3 }: DietBadgesProps) {
+/** The diets that a place matches, starting with all those being searched for. */
+export function DietBadges({ tags, isCompact = false }: DietBadgesProps) {
   const { t } = useTranslation();
   const activeDiets = useActiveDiets();
   const isActive = (tag: DietTag) => activeDiets.includes(tag.diet);
@@ -25,6 +25,7 @@ export function DietBadges({ tags, maxCount = 3 }: DietBadgesProps) {
   );
   if (matchingTags.length === 0) return null;
 
+  const maxCount = isCompact ? 2 : 3;
   const fittingCount = matchingTags.length > maxCount ? maxCount - 1 : maxCount;
   const visibleCount = Math.max(fittingCount, matchingTags.filter(isActive).length);
   const hiddenDiets = matchingTags.slice(visibleCount).map((tag) => tag.diet);
@@ -34,7 +35,7 @@ export function DietBadges({ tags, maxCount = 3 }: DietBadgesProps) {
       {matchingTags.slice(0, visibleCount).map((tag) => (
         <DietBadge key={tag.diet} tag={tag} />
       ))}
-      {hiddenDiets.length > 0 && (
+      {hiddenDiets.length > 0 && (!isCompact || visibleCount < maxCount) && (
         <Badge
           label={t('place.hiddenDiets', { dietCount: hiddenDiets.length })}
           spokenLabel={formatDietList(hiddenDiets)}

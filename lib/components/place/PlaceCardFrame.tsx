@@ -10,7 +10,12 @@ export type AccessibilityActionProps = Pick<
   'accessibilityActions' | 'onAccessibilityAction'
 >;
 
-interface PlaceCardFrameProps extends AccessibilityActionProps {
+/** What a list row adds to its card. */
+export interface RowProps extends AccessibilityActionProps {
+  isPressIgnored?: boolean;
+}
+
+interface PlaceCardFrameProps extends RowProps {
   place: Place;
   testID: string;
   /** Positioned over the card. */
@@ -27,11 +32,12 @@ export function PlaceCardFrame({
   testID,
   controls,
   children,
+  isPressIgnored,
   ...actionProps
 }: PlaceCardFrameProps) {
   return (
     <View testID={testID}>
-      <Touchable onPress={() => openPlace(place.placeId)} {...actionProps}>
+      <Touchable onPress={() => !isPressIgnored && openPlace(place.placeId)} {...actionProps}>
         <Card>{children}</Card>
       </Touchable>
       {controls}
