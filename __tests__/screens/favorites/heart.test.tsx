@@ -2,9 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, within } from '@testing-library/react-native';
 
 import { getServerPlaceIds, openTab, pressHeart, renderSignedIn } from '../../support/account';
-import { getPlaceNames, renderApp } from '../../support/app';
+import { getPlaceNames, pressControl, renderApp } from '../../support/app';
 import { buildPlace } from '../../support/builders';
 import { buildFavorites } from '../../support/favorites';
+import { stubPlaceDetail } from '../../support/places';
 import { getRequests, stubSearch } from '../../support/server';
 import { services, setOnline } from '../../support/services';
 
@@ -17,6 +18,15 @@ test('signed out, a heart saves the place on the phone alone', async () => {
   await openTab('/favorites');
   expect(getPlaceNames()).toEqual(['Maison Zaatar']);
   expect(getRequests('/me/favorites')).toEqual([]);
+});
+
+test('the heart on Restaurant Detail saves the place', async () => {
+  stubPlaceDetail();
+  await renderSignedIn();
+  await pressControl(/^Maison Zaatar/);
+
+  await pressHeart();
+  expect(getServerPlaceIds()).toEqual(['Maison-Zaatar']);
 });
 
 test('a heart gives haptic feedback', async () => {

@@ -5,6 +5,7 @@ import { stubAccountRoutes } from '../../support/accountServer';
 import { advanceTime, getPlaceNames, killApp, launchApp, pressControl } from '../../support/app';
 import { buildPlace } from '../../support/builders';
 import { buildFavorite, buildFavorites } from '../../support/favorites';
+import { stubPlaceDetail } from '../../support/places';
 import { getRequests, server } from '../../support/server';
 import { setOnline } from '../../support/services';
 
@@ -102,4 +103,13 @@ test('a visit within the hour looks nothing up', async () => {
   await openTab('/favorites');
   await waitForRefresh();
   expect(getRequests('/places/lookup')).toEqual([]);
+});
+
+test('opening a favorite updates its row', async () => {
+  await renderSignedIn({ url: '/favorites', favorites: [buildFavorite('Sarrasin')] });
+  stubPlaceDetail({ name: 'Sarrasin', businessStatus: 'closed_temporarily' });
+  await pressControl(/^Sarrasin/);
+
+  await pressControl('Back');
+  expect(screen.getByTestId('favorite-row')).toHaveTextContent(/Temporarily closed/);
 });
