@@ -15,6 +15,7 @@ import (
 
 	"sumac/dev/fakeidentity"
 	"sumac/dev/sandboxbilling"
+	"sumac/dev/seed"
 	"sumac/internal/app"
 	"sumac/internal/config"
 )
@@ -70,6 +71,11 @@ func runServer(ctx context.Context, environment map[string]string, options flags
 	}
 	if err := prepareDatabase(ctx, settings.DatabaseURL, source.id); err != nil {
 		return err
+	}
+	if source.id == inventedSourceID {
+		if err := seed.PopulateCities(ctx, settings, time.Now); err != nil {
+			return err
+		}
 	}
 	logger.InfoContext(ctx, "database ready", "place_source", source.id)
 

@@ -12,7 +12,10 @@ import (
 	"sumac/dev/fakegoogle/placesfile"
 )
 
-const googleSourceID = "google"
+const (
+	googleSourceID   = "google"
+	inventedSourceID = "invented"
+)
 
 // placeSource is where the server gets its places. Sources with one id serve the same places.
 type placeSource struct {
@@ -42,7 +45,7 @@ func startPlaceSource(environment map[string]string, placesFile string) (placeSo
 
 func loadCatalog(placesFile string) (catalog fakegoogle.Catalog, sourceID string, err error) {
 	if placesFile == "" {
-		return invented.NewCatalog(), "invented", nil
+		return invented.NewCatalog(), inventedSourceID, nil
 	}
 	content, err := os.ReadFile(placesFile)
 	if err != nil {
