@@ -238,7 +238,7 @@ paths:
         | 403 `uploader_blocked` | A moderator has blocked the account's uploads. |
         | 413 `photo_too_large` | More than 10 MiB (10,485,760 bytes). |
         | 415 `photo_type_unsupported` | The content is not JPEG or PNG, whatever its declared type. |
-        | 422 `photo_too_many_pixels` | More than 50 million pixels. |
+        | 422 `photo_too_many_pixels` | More than 50 million pixels, or 20,000 on one side. |
         | 422 `photo_corrupt` | The file is truncated or malformed. |
         | 429 `photo_limit_reached` | The account has sent 10 photos in the last 24 hours. |
       security: [{ sessionToken: [] }]
@@ -489,7 +489,7 @@ paths:
     delete:
       operationId: deleteAccount
       tags: [account]
-      summary: Delete the account with its sessions, preferences and favorites.
+      summary: Delete the account with its sessions, preferences, favorites and photos.
       description: |
         Its ratings are removed, and its votes keep counting with no link to it. Its purchases can
         be restored on another account.

@@ -66,7 +66,7 @@ func dropDatabase(ctx context.Context, databaseURL string) error {
 func parseDatabaseURL(databaseURL string) (*pgx.ConnConfig, error) {
 	target, err := pgx.ParseConfig(databaseURL)
 	if err != nil {
-		return nil, err
+		return nil, fmt.Errorf("DATABASE_URL is invalid: %w", err)
 	}
 	target.ConnectTimeout = cmp.Or(target.ConnectTimeout, connectTimeout)
 	return target, nil

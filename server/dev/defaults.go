@@ -9,12 +9,15 @@ import (
 func applyDefaults(environment map[string]string) {
 	// config.Load reports a malformed LISTEN_ADDRESS.
 	_, port, _ := net.SplitHostPort(environment["LISTEN_ADDRESS"])
+	port = cmp.Or(port, "8080")
 
 	for variable, value := range map[string]string{
 		"DATABASE_URL":         "postgres:///sumac_dev",
-		"PUBLIC_URL":           "http://localhost:" + cmp.Or(port, "8080"),
+		"PUBLIC_URL":           "http://localhost:" + port,
 		"SIGNING_SECRET":       "signing-secret-of-the-development-server",
 		"CORS_ALLOWED_ORIGINS": "*",
+		// Development servers that share a Redis must not run each other's jobs.
+		"JOB_QUEUE": "sumac-dev-" + port,
 	} {
 		environment[variable] = cmp.Or(environment[variable], value)
 	}

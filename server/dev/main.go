@@ -27,7 +27,7 @@ type flags struct {
 
 func main() {
 	var options flags
-	flag.BoolVar(&options.shouldReset, "reset", false, "drop the database of DATABASE_URL and start with an empty one")
+	flag.BoolVar(&options.shouldReset, "reset", false, "drop the database of DATABASE_URL and its photos, and start with an empty one")
 	flag.StringVar(&options.placesFile, "places-file", "", "serve the places of this JSON Lines `file` instead of invented ones")
 	flag.Parse()
 	if flag.NArg() > 0 {
@@ -47,6 +47,11 @@ func main() {
 
 func runServer(ctx context.Context, environment map[string]string, options flags, logger *slog.Logger) error {
 	applyDefaults(environment)
+	if options.shouldReset {
+		if err := resetData(ctx, environment["DATABASE_URL"]); err != nil {
+			return err
+		}
+	}
 	source, err := startPlaceSource(environment, options.placesFile)
 	if err != nil {
 		return err
@@ -57,17 +62,22 @@ func runServer(ctx context.Context, environment map[string]string, options flags
 		return err
 	}
 	defer stopRedis()
+	stopObjectStorage, err := startObjectStorage(environment)
+	if err != nil {
+		return err
+	}
+	defer stopObjectStorage()
+	stopMailServer, err := startMailServer(ctx, environment, logger)
+	if err != nil {
+		return err
+	}
+	defer stopMailServer()
 	identityProvider := fakeidentity.Start(environment, time.Now)
 	defer identityProvider.Close()
 
 	settings, err := config.Load(environment)
 	if err != nil {
 		return err
-	}
-	if options.shouldReset {
-		if err := dropDatabase(ctx, settings.DatabaseURL); err != nil {
-			return err
-		}
 	}
 	if err := prepareDatabase(ctx, settings.DatabaseURL, source.id); err != nil {
 		return err
@@ -90,5 +100,8 @@ func runServer(ctx context.Context, environment map[string]string, options flags
 	}
 	defer application.Close()
 	identityProvider.RegisterRoutes(application.Router)
+	if err := startModeration(ctx, application, settings.PublicURL, logger); err != nil {
+		return err
+	}
 	return application.ListenAndServe(ctx, settings.ListenAddress)
 }

@@ -8,44 +8,63 @@ import (
 	"os"
 	"os/signal"
 	"syscall"
-	"time"
 
 	"github.com/caarlos0/env/v11"
 
-	"sumac/internal/app"
-	"sumac/internal/billing"
 	"sumac/internal/config"
-	"sumac/internal/database"
-	"sumac/internal/identity"
 )
 
 const usage = `Usage: sumac <command>
 
 Commands:
-  serve    Serve the API until SIGINT or SIGTERM.
-  migrate  Apply the pending database migrations.
+  serve                     Serve the API until SIGINT or SIGTERM.
+  worker                    Run background and scheduled jobs until SIGINT or SIGTERM.
+  migrate                   Apply the pending database migrations.
+  create-moderator <email>  Create a moderator, or replace their password. The password is the
+                            first line of standard input.
 
 Settings come from the environment: see docs/configuration.md.`
 
-type command func(ctx context.Context, settings config.Config, logger *slog.Logger) error
+// invocation is what a command receives.
+type invocation struct {
+	arguments []string
+	settings  config.Config
+	logger    *slog.Logger
+}
+
+type command struct {
+	run           func(ctx context.Context, call invocation) error
+	argumentCount int
+}
 
 var commands = map[string]command{
-	"serve":   runServer,
-	"migrate": runMigrations,
+	"serve":            {run: runServer},
+	"worker":           {run: runWorker},
+	"migrate":          {run: runMigrations},
+	"create-moderator": {run: createModerator, argumentCount: 1},
 }
 
 func main() {
-	if len(os.Args) != 2 || commands[os.Args[1]] == nil {
-		fmt.Fprintln(os.Stderr, usage)
-		os.Exit(2)
+	if len(os.Args) < 2 {
+		exitWithUsage()
 	}
-	if err := runCommand(commands[os.Args[1]]); err != nil {
+	selected, isKnown := commands[os.Args[1]]
+	arguments := os.Args[2:]
+	if !isKnown || len(arguments) != selected.argumentCount {
+		exitWithUsage()
+	}
+	if err := runCommand(selected, arguments); err != nil {
 		fmt.Fprintln(os.Stderr, "sumac:", err)
 		os.Exit(1)
 	}
 }
 
-func runCommand(run command) error {
+func exitWithUsage() {
+	fmt.Fprintln(os.Stderr, usage)
+	os.Exit(2)
+}
+
+func runCommand(selected command, arguments []string) error {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 
@@ -53,28 +72,6 @@ func runCommand(run command) error {
 	if err != nil {
 		return err
 	}
-	return run(ctx, settings, slog.New(slog.NewJSONHandler(os.Stdout, nil)))
-}
-
-func runServer(ctx context.Context, settings config.Config, logger *slog.Logger) error {
-	application, err := app.New(ctx, settings, app.Options{
-		Logger:            logger,
-		Now:               time.Now,
-		IdentityEndpoints: identity.ProductionEndpoints,
-		ReceiptVerifier:   billing.RejectingVerifier{},
-	})
-	if err != nil {
-		return err
-	}
-	defer application.Close()
-	return application.ListenAndServe(ctx, settings.ListenAddress)
-}
-
-func runMigrations(ctx context.Context, settings config.Config, logger *slog.Logger) error {
-	appliedCount, err := database.Migrate(ctx, settings.DatabaseURL)
-	if err != nil {
-		return err
-	}
-	logger.InfoContext(ctx, "database migrated", "applied_count", appliedCount)
-	return nil
+	logger := slog.New(slog.NewJSONHandler(os.Stdout, nil))
+	return selected.run(ctx, invocation{arguments: arguments, settings: settings, logger: logger})
 }

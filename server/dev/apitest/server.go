@@ -17,6 +17,8 @@ import (
 
 	"sumac/dev/fakegoogle"
 	"sumac/dev/fakeidentity"
+	"sumac/dev/fakes3"
+	"sumac/dev/fakesmtp"
 	"sumac/dev/sandboxbilling"
 	"sumac/internal/app"
 	"sumac/internal/billing"
@@ -47,6 +49,8 @@ type Server struct {
 	Google      *fakegoogle.Server
 	Identity    *fakeidentity.Server
 	Redis       *miniredis.Miniredis
+	Storage     *fakes3.Server
+	Mail        *fakesmtp.Server
 	Clock       *Clock
 	Log         *LogBuffer
 	DatabaseURL string
@@ -81,6 +85,7 @@ func StartServer(tb testing.TB, options Options) *Server {
 	}
 	server.Identity = fakeidentity.Start(environment, server.Clock.Now)
 	tb.Cleanup(server.Identity.Close)
+	server.startJobStandIns(tb, environment)
 	maps.Copy(environment, options.Environment)
 
 	var err error

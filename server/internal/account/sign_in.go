@@ -38,9 +38,6 @@ func (s *Service) SignIn(ctx context.Context, credentials Credentials) (SessionT
 	if err != nil {
 		return SessionToken{}, err
 	}
-	if err := s.deleteExpiredRows(ctx); err != nil {
-		return SessionToken{}, err
-	}
 	session, err := s.createSession(ctx, verified)
 	if errors.Is(err, gorm.ErrDuplicatedKey) {
 		return SessionToken{}, fmt.Errorf("%w: nonce was already used", identity.ErrInvalidToken)
@@ -79,8 +76,8 @@ func (s *Service) createSession(ctx context.Context, verified identity.Identity)
 	return session, err
 }
 
-// deleteExpiredRows bounds the two tables that grow with each sign-in.
-func (s *Service) deleteExpiredRows(ctx context.Context) error {
+// DeleteExpiredRows deletes the sessions and used nonces whose tokens have expired.
+func (s *Service) DeleteExpiredRows(ctx context.Context) error {
 	cutoff := s.options.Now().Add(-expiredRowRetention)
 	for _, model := range []any{&nonceRow{}, &sessionRow{}} {
 		if err := s.db.WithContext(ctx).Delete(model, "expires_at < ?", cutoff).Error; err != nil {

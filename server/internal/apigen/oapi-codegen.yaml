@@ -15,6 +15,4 @@ output-options:
   # Tags of openapi.yaml that have no generated handler, one a line.
   exclude-tags:
     - callback
-    - diner-photos
     - live
-    - reports

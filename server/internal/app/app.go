@@ -17,7 +17,9 @@ import (
 	"sumac/internal/config"
 	"sumac/internal/database"
 	"sumac/internal/identity"
+	"sumac/internal/job"
 	"sumac/internal/live"
+	"sumac/internal/moderator"
 	"sumac/internal/pubsub"
 )
 
@@ -33,6 +35,8 @@ type Options struct {
 type App struct {
 	// Router serves every route. An entry point may add its own before calling Serve.
 	Router *gin.Engine
+	// Moderators lets an entry point create a moderator.
+	Moderators *moderator.Store
 
 	logger    *slog.Logger
 	pool      *sql.DB
@@ -40,6 +44,7 @@ type App struct {
 	hub       *pubsub.Hub
 	relay     *pubsub.Relay
 	sockets   *live.Server
+	worker    *job.Worker
 	closeOnce sync.Once
 }
 
@@ -62,10 +67,12 @@ func New(ctx context.Context, settings config.Config, options Options) (*App, er
 	return application, nil
 }
 
-// Close closes the sockets, then the connections to Redis and PostgreSQL. Later calls do nothing.
+// Close closes the sockets and stops the worker, then closes the connections to Redis and
+// PostgreSQL. Later calls do nothing.
 func (a *App) Close() (err error) {
 	a.closeOnce.Do(func() {
 		a.sockets.Close()
+		a.worker.Stop()
 		err = a.closeConnections()
 	})
 	return err

@@ -18,7 +18,7 @@ import (
 	"sumac/internal/web"
 )
 
-// wireServices constructs each service and passes it to the router.
+// wireServices constructs each service and passes it to the router and the worker.
 func (a *App) wireServices(settings config.Config, options Options) error {
 	db, err := database.NewGORM(a.pool, options.Now)
 	if err != nil {
@@ -39,7 +39,7 @@ func (a *App) wireServices(settings config.Config, options Options) error {
 	photoSigner := photo.NewSigner(settings.SigningSecret)
 	searchConfig := search.Config{Freshness: settings.PlaceFreshness, MaxRounds: settings.SearchMaxRounds}
 
-	a.Router, err = httpapi.NewRouter(settings, httpapi.Dependencies{
+	dependencies := httpapi.Dependencies{
 		Logger:        options.Logger,
 		Now:           options.Now,
 		Pool:          a.pool,
@@ -57,6 +57,11 @@ func (a *App) wireServices(settings config.Config, options Options) error {
 		Search:        search.NewService(db, provider, searchConfig, options.Now, options.Logger),
 		Site:          &web.Site{Settings: settings, Now: options.Now, Places: places, PhotoSigner: photoSigner},
 		Sockets:       a.sockets,
-	})
+	}
+	a.wireModeration(settings, db, &dependencies)
+	if err := a.wireWorker(settings, db, dependencies); err != nil {
+		return err
+	}
+	a.Router, err = httpapi.NewRouter(settings, dependencies)
 	return err
 }

@@ -13,11 +13,19 @@ import (
 	"github.com/caarlos0/env/v11"
 )
 
+// The values of SMTP_SECURITY.
+const (
+	SMTPSecurityStartTLS = "starttls"
+	SMTPSecurityTLS      = "tls"
+	SMTPSecurityNone     = "none"
+)
+
 // Config holds every setting. docs/configuration.md describes them, and rules.go constrains them.
 type Config struct {
 	DatabaseURL            string `env:"DATABASE_URL"`
 	DatabaseMaxConnections int    `env:"DATABASE_MAX_CONNECTIONS" envDefault:"20"`
 	RedisURL               string `env:"REDIS_URL"`
+	JobQueue               string `env:"JOB_QUEUE" envDefault:"sumac"`
 
 	ListenAddress      string   `env:"LISTEN_ADDRESS" envDefault:":8080"`
 	PublicURL          string   `env:"PUBLIC_URL"`
@@ -38,7 +46,21 @@ type Config struct {
 	GoogleMapsAPIKey  string        `env:"GOOGLE_MAPS_API_KEY"`
 	GoogleMapsBaseURL string        `env:"GOOGLE_MAPS_BASE_URL"`
 	PlaceFreshness    time.Duration `env:"PLACE_FRESHNESS" envDefault:"24h"`
+	PlaceRetention    time.Duration `env:"PLACE_RETENTION" envDefault:"720h"`
 	SearchMaxRounds   int           `env:"SEARCH_MAX_ROUNDS" envDefault:"4"`
+
+	S3Endpoint        string `env:"S3_ENDPOINT"`
+	S3Region          string `env:"S3_REGION" envDefault:"us-east-1"`
+	S3Bucket          string `env:"S3_BUCKET"`
+	S3AccessKeyID     string `env:"S3_ACCESS_KEY_ID"`
+	S3SecretAccessKey string `env:"S3_SECRET_ACCESS_KEY"`
+
+	SMTPHost     string `env:"SMTP_HOST"`
+	SMTPPort     int    `env:"SMTP_PORT" envDefault:"587"`
+	SMTPSecurity string `env:"SMTP_SECURITY" envDefault:"starttls"`
+	SMTPUsername string `env:"SMTP_USERNAME"`
+	SMTPPassword string `env:"SMTP_PASSWORD"`
+	MailFrom     string `env:"MAIL_FROM"`
 
 	AppleTeamID             string   `env:"APPLE_TEAM_ID"`
 	IOSBundleID             string   `env:"IOS_BUNDLE_ID" envDefault:"app.sumac"`

@@ -13,11 +13,16 @@ import (
 
 func loadWith(overrides map[string]string) (config.Config, error) {
 	environment := map[string]string{
-		"DATABASE_URL":        "postgres:///sumac",
-		"REDIS_URL":           "redis://redis.example",
-		"PUBLIC_URL":          "https://sumac.example",
-		"SIGNING_SECRET":      "0123456789abcdef0123456789abcdef",
-		"GOOGLE_MAPS_API_KEY": "key",
+		"DATABASE_URL":         "postgres:///sumac",
+		"REDIS_URL":            "redis://redis.example",
+		"PUBLIC_URL":           "https://sumac.example",
+		"SIGNING_SECRET":       "0123456789abcdef0123456789abcdef",
+		"GOOGLE_MAPS_API_KEY":  "key",
+		"S3_BUCKET":            "sumac",
+		"S3_ACCESS_KEY_ID":     "id",
+		"S3_SECRET_ACCESS_KEY": "secret",
+		"SMTP_HOST":            "smtp.example",
+		"MAIL_FROM":            "moderation@sumac.example",
 	}
 	maps.Copy(environment, overrides)
 	return config.Load(environment)
@@ -40,6 +45,7 @@ func TestLoadReportsEveryBadVariableAtOnce(t *testing.T) {
 	for _, expected := range []string{
 		"DATABASE_URL is not set", "PUBLIC_URL is not set", "SIGNING_SECRET is not set",
 		"REDIS_URL is not set", "GOOGLE_MAPS_API_KEY is not set", `SEARCH_MAX_ROUNDS is "many"`,
+		"S3_BUCKET is not set", "S3_SECRET_ACCESS_KEY is not set", "SMTP_HOST is not set",
 	} {
 		assert.ErrorContains(t, err, expected)
 	}
@@ -55,6 +61,12 @@ func TestLoadNamesTheVariableAndItsValue(t *testing.T) {
 		"CORS_ALLOWED_ORIGINS":      "sumac.example",
 		"GOOGLE_MAPS_BASE_URL":      "localhost:9000",
 		"PLACE_FRESHNESS":           "1 day",
+		"PLACE_RETENTION":           "23h",
+		"S3_ENDPOINT":               "s3.example",
+		"SMTP_HOST":                 "smtp.example:587",
+		"SMTP_PORT":                 "70000",
+		"SMTP_SECURITY":             "ssl",
+		"MAIL_FROM":                 "moderation",
 		"APPLE_TEAM_ID":             "team",
 		"ANDROID_CERT_FINGERPRINTS": "AB:CD",
 		"SUPPORT_EMAIL":             "Help <help@sumac.example>",

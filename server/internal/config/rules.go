@@ -2,6 +2,7 @@ package config
 
 import (
 	"fmt"
+	"math"
 	"slices"
 	"strings"
 )
@@ -29,6 +30,7 @@ func (c Config) evaluateRules() []rule {
 		newSecretRule("DATABASE_URL", isDatabaseURL(c.DatabaseURL), "a PostgreSQL URL"),
 		newRule("DATABASE_MAX_CONNECTIONS", c.DatabaseMaxConnections > 0, "a positive integer"),
 		newSecretRule("REDIS_URL", isRedisURL(c.RedisURL), "a redis:// or rediss:// URL"),
+		newRule("JOB_QUEUE", c.JobQueue != "", "a queue name"),
 		newRule("LISTEN_ADDRESS", isListenAddress(c.ListenAddress), "host:port or :port"),
 		newRule("PUBLIC_URL", isOrigin(strings.TrimSuffix(c.PublicURL, "/")),
 			"an http or https URL without a path"),
@@ -52,7 +54,19 @@ func (c Config) evaluateRules() []rule {
 		newRule("GOOGLE_MAPS_BASE_URL", c.GoogleMapsBaseURL == "" || isHTTPURL(c.GoogleMapsBaseURL),
 			"an http or https URL"),
 		newRule("PLACE_FRESHNESS", c.PlaceFreshness > 0, "a positive duration, such as 24h"),
+		newRule("PLACE_RETENTION", c.PlaceRetention >= c.PlaceFreshness, "a duration of at least PLACE_FRESHNESS, such as 720h"),
 		newRule("SEARCH_MAX_ROUNDS", c.SearchMaxRounds > 0, "a positive integer"),
+		newRule("S3_ENDPOINT", c.S3Endpoint == "" || isHTTPURL(c.S3Endpoint), "an http or https URL"),
+		newRule("S3_BUCKET", c.S3Bucket != "", "a bucket name"),
+		newSecretRule("S3_ACCESS_KEY_ID", c.S3AccessKeyID != "", "an access key id for S3_BUCKET"),
+		newSecretRule("S3_SECRET_ACCESS_KEY", c.S3SecretAccessKey != "", "the secret of S3_ACCESS_KEY_ID"),
+		newRule("SMTP_HOST", c.SMTPHost != "" && !strings.ContainsAny(c.SMTPHost, ":/"), "a host name without a scheme or port"),
+		newRule("SMTP_PORT", c.SMTPPort > 0 && c.SMTPPort <= math.MaxUint16, "a port number"),
+		newRule("SMTP_SECURITY", slices.Contains([]string{SMTPSecurityStartTLS, SMTPSecurityTLS, SMTPSecurityNone}, c.SMTPSecurity),
+			"starttls, tls or none"),
+		newSecretRule("SMTP_PASSWORD", (c.SMTPPassword == "") == (c.SMTPUsername == ""),
+			"a password if and only if SMTP_USERNAME is set"),
+		newRule("MAIL_FROM", isEmailAddress(c.MailFrom), "an email address"),
 		newRule("APPLE_TEAM_ID", (c.AppleTeamID == "" && !hasAppleSignIn) || appleIDPattern.MatchString(c.AppleTeamID),
 			"10 upper-case letters and digits"),
 		newRule("ANDROID_CERT_FINGERPRINTS", areAllValid(c.AndroidCertFingerprints, fingerprintPattern.MatchString),

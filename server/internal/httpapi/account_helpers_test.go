@@ -11,7 +11,6 @@ import (
 
 	"sumac/dev/apitest"
 	"sumac/internal/apigen"
-	"sumac/internal/database/databasetest"
 )
 
 const (
@@ -62,13 +61,6 @@ func replaceSignature(t *testing.T, token string, method jwt.SigningMethod, key 
 	signed, err := jwt.NewWithClaims(method, claims).SignedString(key)
 	require.NoError(t, err)
 	return signed
-}
-
-func countRows(t *testing.T, server *apitest.Server, table string) int {
-	t.Helper()
-	var rowCount int64
-	require.NoError(t, databasetest.OpenURL(t, server.DatabaseURL).Table(table).Count(&rowCount).Error)
-	return int(rowCount)
 }
 
 // buildTime returns that hour of the test server's first day.

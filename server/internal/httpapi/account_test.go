@@ -73,7 +73,7 @@ func TestDeletionLeavesNoRowOfTheUser(t *testing.T) {
 	deleteAccount(t, phone)
 
 	for _, table := range []string{"users", "sessions", "preferences", "favorites"} {
-		assert.Zero(t, countRows(t, phone.Server, table), table)
+		assert.Zero(t, phone.Server.CountRows(t, table), table)
 	}
 }
 

@@ -9,6 +9,7 @@ import (
 	"sumac/internal/apigen"
 	"sumac/internal/contribution"
 	"sumac/internal/identity"
+	"sumac/internal/job"
 	"sumac/internal/place"
 )
 
@@ -81,6 +82,7 @@ func (h *handler) DeleteAccount(
 	for _, card := range recountedCards {
 		h.notifyWatchers(card)
 	}
+	h.Jobs.Enqueue(ctx, job.DeleteObjects)
 	return apigen.DeleteAccount204Response{}, nil
 }
 

@@ -12,12 +12,16 @@ import (
 	"sumac/internal/apigen"
 	"sumac/internal/billing"
 	"sumac/internal/city"
+	"sumac/internal/dinerphoto"
 	"sumac/internal/favorite"
 	"sumac/internal/googlemaps"
 	"sumac/internal/identity"
+	"sumac/internal/imagefile"
 	"sumac/internal/live"
+	"sumac/internal/objectstore"
 	"sumac/internal/photo"
 	"sumac/internal/place"
+	"sumac/internal/report"
 )
 
 // statusClientClosedRequest is the conventional log status of a request that its client abandoned.
@@ -44,18 +48,27 @@ var errorMappings = []struct {
 	{account.ErrInvalidSession, http.StatusUnauthorized, apigen.ErrorCodeUnauthorized},
 	{identity.ErrInvalidToken, http.StatusUnauthorized, apigen.ErrorCodeInvalidIdentityToken},
 	{photo.ErrInvalidSignature, http.StatusForbidden, apigen.ErrorCodeInvalidSignature},
+	{dinerphoto.ErrUploaderBlocked, http.StatusForbidden, apigen.ErrorCodeUploaderBlocked},
 	{errRouteNotFound, http.StatusNotFound, apigen.ErrorCodeNotFound},
 	{photo.ErrNotFound, http.StatusNotFound, apigen.ErrorCodeNotFound},
+	{dinerphoto.ErrNotFound, http.StatusNotFound, apigen.ErrorCodeNotFound},
 	{place.ErrNotFound, http.StatusNotFound, apigen.ErrorCodePlaceNotFound},
 	{city.ErrNotFound, http.StatusNotFound, apigen.ErrorCodeCityNotFound},
 	{billing.ErrReceiptInUse, http.StatusConflict, apigen.ErrorCodeReceiptInUse},
 	{favorite.ErrLimitReached, http.StatusConflict, apigen.ErrorCodeFavoriteLimitReached},
 	{errRequestTooLarge, http.StatusRequestEntityTooLarge, apigen.ErrorCodeRequestTooLarge},
+	{imagefile.ErrTooLarge, http.StatusRequestEntityTooLarge, apigen.ErrorCodePhotoTooLarge},
+	{imagefile.ErrUnsupportedType, http.StatusUnsupportedMediaType, apigen.ErrorCodePhotoTypeUnsupported},
+	{imagefile.ErrTooManyPixels, http.StatusUnprocessableEntity, apigen.ErrorCodePhotoTooManyPixels},
+	{imagefile.ErrCorrupt, http.StatusUnprocessableEntity, apigen.ErrorCodePhotoCorrupt},
+	{dinerphoto.ErrLimitReached, http.StatusTooManyRequests, apigen.ErrorCodePhotoLimitReached},
+	{report.ErrLimitReached, http.StatusTooManyRequests, apigen.ErrorCodeReportLimitReached},
 	{errRateLimited, http.StatusTooManyRequests, apigen.ErrorCodeRateLimited},
 	{live.ErrTooManySockets, http.StatusTooManyRequests, apigen.ErrorCodeRateLimited},
 	{googlemaps.ErrUnavailable, http.StatusServiceUnavailable, apigen.ErrorCodeProviderUnavailable},
 	{identity.ErrUnavailable, http.StatusServiceUnavailable, apigen.ErrorCodeIdentityProviderUnavailable},
 	{live.ErrShuttingDown, http.StatusServiceUnavailable, apigen.ErrorCodeServiceUnavailable},
+	{objectstore.ErrUnavailable, http.StatusServiceUnavailable, apigen.ErrorCodeServiceUnavailable},
 	{errDatabaseUnavailable, http.StatusServiceUnavailable, apigen.ErrorCodeServiceUnavailable},
 }
 

@@ -56,3 +56,8 @@ func newOperation(route *routers.Route) operation {
 func (i operationIndex) findOperation(c *gin.Context) operation {
 	return i[c.Request.Method+" "+c.FullPath()]
 }
+
+func isUpload(route *routers.Route) bool {
+	body := route.Operation.RequestBody
+	return body != nil && body.Value.Content[gin.MIMEMultipartPOSTForm] != nil
+}

@@ -18,6 +18,10 @@ func (h *handler) GetPlace(
 	if err != nil {
 		return nil, err
 	}
+	dinerPhotos, err := h.DinerPhotos.ListApproved(ctx, source.ID)
+	if err != nil {
+		return nil, err
+	}
 	limits := getCallerTier(ctx).Limits()
 	photos, lockedPhotoCount := tier.TruncateItems(source.Photos, limits.PhotoCount)
 	reviews, lockedReviewCount := tier.TruncateItems(review.RankByDietMention(source.Reviews), limits.ReviewCount)
@@ -26,7 +30,7 @@ func (h *handler) GetPlace(
 		Place:             h.buildPlaceResponse(source.Card, h.Now()),
 		Photos:            h.buildPhotos(source.ID, photos),
 		LockedPhotoCount:  lockedPhotoCount,
-		DinerPhotos:       []apigen.DinerPhoto{},
+		DinerPhotos:       mapSlice(dinerPhotos, buildDinerPhoto),
 		Reviews:           mapSlice(reviews, buildReview),
 		LockedReviewCount: lockedReviewCount,
 		WeeklyHours:       mapSlice(source.Hours.ListWeeklyHours(), buildDayHours),

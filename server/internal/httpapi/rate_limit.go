@@ -10,7 +10,7 @@ import (
 
 const (
 	// photoPathSegment marks the routes that serve images.
-	photoPathSegment = "/photos/"
+	photoPathSegment = "photos/"
 	// photoLimitMultiplier sizes the separate photo limit: one search leads to dozens of photos.
 	photoLimitMultiplier = 10
 	// signInLimitDivisor sizes the separate sign-in limit: each bad signature downloads the keys again.

@@ -19,35 +19,42 @@ import (
 	"sumac/internal/city"
 	"sumac/internal/config"
 	"sumac/internal/contribution"
+	"sumac/internal/dinerphoto"
 	"sumac/internal/directions"
 	"sumac/internal/favorite"
+	"sumac/internal/job"
 	"sumac/internal/live"
 	"sumac/internal/photo"
 	"sumac/internal/place"
 	"sumac/internal/preference"
+	"sumac/internal/report"
 	"sumac/internal/search"
 	"sumac/internal/web"
 )
 
 // Dependencies holds what the handlers call.
 type Dependencies struct {
-	Logger        *slog.Logger
-	Now           func() time.Time
-	Pool          *sql.DB
-	Accounts      *account.Service
-	Billing       *billing.Service
-	Cities        *city.Service
-	Contributions *contribution.Service
-	Directions    *directions.Service
-	Favorites     *favorite.Store
-	Notifier      *live.Notifier
-	Photos        *photo.Service
-	PhotoSigner   *photo.Signer
-	Places        *place.Service
-	Preferences   *preference.Store
-	Search        *search.Service
-	Site          *web.Site
-	Sockets       *live.Server
+	Logger         *slog.Logger
+	Now            func() time.Time
+	Pool           *sql.DB
+	Accounts       *account.Service
+	Billing        *billing.Service
+	Cities         *city.Service
+	DinerPhotos    *dinerphoto.Service
+	Contributions  *contribution.Service
+	Directions     *directions.Service
+	Favorites      *favorite.Store
+	Jobs           *job.Queue
+	ModerationSite *web.ModerationSite
+	Notifier       *live.Notifier
+	Photos         *photo.Service
+	PhotoSigner    *photo.Signer
+	Places         *place.Service
+	Preferences    *preference.Store
+	Reports        *report.Service
+	Search         *search.Service
+	Site           *web.Site
+	Sockets        *live.Server
 }
 
 // handler implements apigen.StrictServerInterface.
@@ -84,6 +91,7 @@ func NewRouter(settings config.Config, dependencies Dependencies) (*gin.Engine, 
 
 	// Routes added before the CORS middleware are outside it, so it cannot refuse a form post to them.
 	dependencies.Site.RegisterRoutes(router.Group("", limitRate))
+	dependencies.ModerationSite.RegisterRoutes(router.Group("", limitRate))
 	router.POST(AuthCallbackPath, limitRate, newBodyLimiter(maxAuthCallbackBytes), forwardAuthCallback)
 
 	if len(settings.CORSAllowedOrigins) > 0 {
@@ -96,7 +104,7 @@ func NewRouter(settings config.Config, dependencies Dependencies) (*gin.Engine, 
 	api := router.Group("",
 		limitRate,
 		newAuthenticator(operations, dependencies.Accounts),
-		newBodyLimiter(maxBodyBytes),
+		newOperationBodyLimiter(operations),
 		newRequestValidator(operations),
 	)
 	registerOperations(api, handlers)

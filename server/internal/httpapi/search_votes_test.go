@@ -56,7 +56,7 @@ func TestVotesAndRatingsOutliveThePurge(t *testing.T) {
 
 	purgeCache(t, diner.Server)
 
-	require.Zero(t, countRows(t, diner.Server, "place_contents"))
+	require.Zero(t, diner.Server.CountRows(t, "place_contents"))
 	assert.Equal(t, expected, getPlaceDetail(t, diner))
 }
 

@@ -62,7 +62,7 @@ func TestDeletionSucceedsWhenRevocationFails(t *testing.T) {
 
 	deleteAccount(t, phone)
 
-	assert.Zero(t, countRows(t, phone.Server, "users"))
+	assert.Zero(t, phone.Server.CountRows(t, "users"))
 	assert.Contains(t, phone.Server.Log.String(), "Apple token revocation failed")
 	assert.NotContains(t, phone.Server.Log.String(), refreshToken)
 }

@@ -40,6 +40,8 @@ func validateRequest(c *gin.Context, route *routers.Route) error {
 		Route:       route,
 		QueryParams: query,
 		PathParams:  map[string]string{},
+		// The validator would hold several copies of a file in memory.
+		Options: &openapi3filter.Options{ExcludeRequestBody: isUpload(route)},
 	}
 	for _, parameter := range c.Params {
 		input.PathParams[parameter.Key] = parameter.Value

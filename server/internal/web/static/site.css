@@ -194,12 +194,15 @@ a {
   gap: 6px;
   min-height: 44px;
   padding: 8px 12px;
+  border: 0;
   border-radius: 14px;
   background: var(--raised);
   color: var(--text);
+  font-family: inherit;
   font-size: 0.875rem;
   font-weight: 700;
   text-decoration: none;
+  cursor: pointer;
 }
 
 .button:active {
