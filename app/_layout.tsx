@@ -40,6 +40,7 @@ function RootStack() {
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
         <Stack.Screen name="onboarding" options={{ animation: 'none' }} />
+        <Stack.Screen name="paywall" options={{ presentation: 'fullScreenModal' }} />
         <Stack.Screen name="cuisine" options={SHEET_ROUTE_OPTIONS} />
         <Stack.Screen name="diets" options={SHEET_ROUTE_OPTIONS} />
         <Stack.Screen name="trip-label" options={SHEET_ROUTE_OPTIONS} />

@@ -1,4 +1,5 @@
 // The account routes of server/openapi.yaml, in memory. It shares no code with the app's merge.
+import { handleEntitlement, handlePurchase } from './billingServer';
 import { buildPlace, NOW } from './builders';
 import { server } from './server';
 
@@ -92,6 +93,8 @@ export function handleAccountRequest(request) {
   if (!account) return [401, { code: 'unauthorized' }];
   if (request.url === '/me/favorites') return handleFavorites(account, request);
   if (request.url === '/me/preferences') return handlePreferences(account, request);
+  if (request.url === '/me/entitlement') return handleEntitlement(account);
+  if (request.url === '/me/purchases') return handlePurchase(account, request);
   if (request.method === 'post') return issueSession(account);
   if (request.url === '/me') delete accounts[account.subject];
   revokeSessions();
@@ -107,6 +110,8 @@ export function stubAccountRoutes() {
       server[method](url).reply(handleAccountRequest);
     }
   }
+  server.onGet('/me/entitlement').reply(handleAccountRequest);
+  server.onPost('/me/purchases').reply(handleAccountRequest);
   server.onPost('/places/lookup').reply(({ data }) => {
     const places = JSON.parse(data).placeIds.map((id) =>
       buildPlace({ name: id.replaceAll('-', ' ') }),

@@ -6,6 +6,11 @@ export const TOKYO = { lat: 35.6812, lng: 139.7671 };
 /** The time at which every screen test starts: a Thursday, 19:00 in Paris. */
 export const NOW = '2027-01-14T18:00:00Z';
 
+export const PLANS = [
+  { id: 'monthly', period: 'month', priceMicros: 2_990_000, displayPrice: '$2.99' },
+  { id: 'yearly', period: 'year', priceMicros: 19_990_000, displayPrice: '$19.99' },
+];
+
 export function buildTag(diet, overrides = {}) {
   return {
     diet,

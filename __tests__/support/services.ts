@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 import { DeviceMapView } from '@/lib/services/map/DeviceMapView';
 
-import { PARIS } from './builders';
+import { PARIS, PLANS } from './builders';
 import { SERVER_URL } from './server';
 
 let isOnline;
@@ -18,6 +18,12 @@ beforeEach(() => {
   AppState.addEventListener.mockClear();
   Object.assign(services, {
     serverUrl: SERVER_URL,
+    billing: {
+      getPlans: jest.fn().mockResolvedValue(PLANS),
+      purchase: jest.fn(),
+      restore: jest.fn().mockResolvedValue(null),
+      currentEntitlement: jest.fn().mockResolvedValue(null),
+    },
     connectivity: {
       subscribe(listener) {
         connectivityListener = listener;

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
+import { PremiumEntry } from '@/lib/components/premium/PremiumEntry';
 import { AboutSection } from '@/lib/components/profile/AboutSection';
 import { AccountActions } from '@/lib/components/profile/AccountActions';
 import { AccountCard } from '@/lib/components/profile/AccountCard';
@@ -17,6 +18,7 @@ export default function ProfileScreen() {
           {t('profile.title')}
         </Text>
         <AccountCard />
+        <PremiumEntry />
         <DietSection />
         <UnitsSection />
         <AboutSection />

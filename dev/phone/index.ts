@@ -3,15 +3,17 @@ import { deviceServices } from '@/lib/services/deviceServices';
 import Constants from 'expo-constants';
 import { createElement } from 'react';
 
+import { sandboxBilling } from '../billing/sandboxBilling';
+import { PromptHost } from '../prompts/PromptHost';
 import { getDevServerUrl } from '../serverUrl';
-import { AccountPicker } from '../signIn/AccountPicker';
 import { testIdentity } from '../signIn/testIdentity';
 
 registerApp(
   {
     ...deviceServices,
     serverUrl: getDevServerUrl(`http://${Constants.expoConfig?.hostUri}`),
+    billing: sandboxBilling,
     identity: testIdentity,
   },
-  createElement(AccountPicker),
+  createElement(PromptHost),
 );

@@ -1,12 +1,13 @@
 import { registerApp } from '@/lib/registerApp';
 import { createElement } from 'react';
 
+import { sandboxBilling } from '../billing/sandboxBilling';
+import { PromptHost } from '../prompts/PromptHost';
 import { getDevServerUrl } from '../serverUrl';
 import { browserConnectivity } from './browserConnectivity';
 import { browserLinks } from './browserLinks';
 import { browserLocation } from './browserLocation';
 import { browserTokenStorage } from './browserTokenStorage';
-import { AccountPicker } from '../signIn/AccountPicker';
 import { testIdentity } from '../signIn/testIdentity';
 import { PreviewMapView } from './map/PreviewMapView';
 
@@ -14,6 +15,7 @@ registerApp(
   {
     // The browser tests store the address of their own server under this key.
     serverUrl: localStorage.getItem('dev.serverUrl') ?? getDevServerUrl(window.location.href),
+    billing: sandboxBilling,
     connectivity: browserConnectivity,
     haptics: { playImpact: async () => {} },
     identity: testIdentity,
@@ -22,5 +24,5 @@ registerApp(
     tokenStorage: browserTokenStorage,
     MapView: PreviewMapView,
   },
-  createElement(AccountPicker),
+  createElement(PromptHost),
 );

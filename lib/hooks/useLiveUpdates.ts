@@ -2,6 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 
 import type { LiveServerMessage } from '@/lib/api/schema';
+import { refreshEntitlement } from '@/lib/queries/entitlementQuery';
 import { useIsSignedIn } from '@/lib/stores/accountStore';
 import { markStale, requestFullSync } from '@/lib/stores/syncStore';
 import { openLiveSocket } from '@/lib/sync/liveSocket';
@@ -12,7 +13,10 @@ function handleMessage({ type }: LiveServerMessage): void {
   switch (type) {
     case 'ready':
     case 'resync':
+      refreshEntitlement();
       return requestFullSync();
+    case 'entitlement_changed':
+      return refreshEntitlement();
     case 'favorites_changed':
       return markStale('favorites');
     case 'preferences_changed':

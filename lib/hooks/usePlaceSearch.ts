@@ -11,8 +11,10 @@ import {
   useLocationStore,
 } from '@/lib/stores/locationStore';
 import { matchesFilter } from '@/lib/utils/searchFilter';
+import { lockSearch } from '@/lib/utils/tiers';
 
 import { useIsOnline } from './useIsOnline';
+import { useTier } from './usePremium';
 import { useSearchFilter } from './useSearchFilter';
 
 export type SearchState =
@@ -34,6 +36,7 @@ export function usePlaceSearch(): PlaceSearch {
   const { location } = useServices();
   const client = useQueryClient();
   const isOnline = useIsOnline();
+  const tier = useTier();
   const filter = useSearchFilter();
   const area = useExploreStore((state) => state.area);
   const { position, failure } = useLocationStore();
@@ -41,7 +44,9 @@ export function usePlaceSearch(): PlaceSearch {
   const { data, error, isFetching, refetch } = useQuery(getSearchQuery(area, center, filter));
 
   function findCachedSearch(): CompletedSearch | undefined {
-    const search = findLastSearch(client);
+    const lastSearch = findLastSearch(client);
+    // No query observes this search, so locking it in the cache causes no render.
+    const search = lastSearch && tier === 'free' ? lockSearch(lastSearch) : lastSearch;
     const places = search?.places.filter((place) => matchesFilter(place, filter));
     return search && places?.length ? { ...search, places } : undefined;
   }

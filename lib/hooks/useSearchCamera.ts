@@ -16,21 +16,21 @@ function getSearchRegion(center: Coordinates, search: CompletedSearch | undefine
 }
 
 /**
- * Moves the camera to a newly chosen area, and then fits that area's first results. A change of
- * filter never moves it, and a map that the user has panned stays where it is.
+ * Moves the camera to a newly chosen area, and then fits that area's first results and those of
+ * a new radius. A change of filter never moves it, and a map that the user has panned stays put.
  */
 export function useSearchCamera(center: Coordinates, search: CompletedSearch | undefined) {
   const area = useExploreStore((state) => state.area);
-  const hasResults = search !== undefined;
+  const radiusM = search?.radiusM;
   const [camera, setCamera] = useState<MapCamera>(() => getSearchRegion(center, search));
   const [pannedCenter, setPannedCenter] = useState<Coordinates | null>(null);
-  const [previous, setPrevious] = useState({ area, center, hasResults });
+  const [previous, setPrevious] = useState({ area, center, radiusM });
   const fitResults = () => setCamera(getSearchRegion(center, search));
 
   const isNewArea = area !== previous.area;
   const isNewCenter = getDistanceM(center, previous.center) > 0;
-  if (isNewArea || isNewCenter || (hasResults && !previous.hasResults)) {
-    setPrevious({ area, center, hasResults });
+  if (isNewArea || isNewCenter || (search && radiusM !== previous.radiusM)) {
+    setPrevious({ area, center, radiusM });
     if (isNewArea) setPannedCenter(null);
     if (area.kind !== 'map' && (isNewArea || !pannedCenter)) fitResults();
   }

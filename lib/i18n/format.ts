@@ -1,5 +1,6 @@
 import type { Day } from 'date-fns';
 import { minutesInHour } from 'date-fns/constants';
+import { format } from 'date-fns/format';
 import { formatDistance as formatTimeDistance } from 'date-fns/formatDistance';
 import { enUS } from 'date-fns/locale/en-US';
 
@@ -35,6 +36,11 @@ export function formatDietList(diets: Diet[]): string {
 export function formatAge(instant: number, now: number): string {
   // `now` is rounded down to the minute, so a recent `instant` can be later than it.
   return formatTimeDistance(Math.min(instant, now), now, { addSuffix: true, locale: enUS });
+}
+
+/** Formats the device's local date at `instant`, such as "Jan 14, 2028". */
+export function formatDate(instant: number): string {
+  return format(instant, 'PP', { locale: enUS });
 }
 
 /** Formats `weekday`, where 0 is Sunday. */

@@ -6,9 +6,11 @@ import { findSavedPlace, receivePlaces } from '@/lib/stores/savedPlacesStore';
 
 import { getCachedSearches } from './searchQuery';
 
+export const PLACE_QUERY_KEY = ['place'] as const;
+
 export function getPlaceQuery(placeId: string) {
   return queryOptions({
-    queryKey: ['place', placeId],
+    queryKey: [...PLACE_QUERY_KEY, placeId],
     queryFn: async ({ signal }) => {
       const detail = await getPlace(placeId, signal);
       // A favorite's row must not contradict the detail that the user has just seen.

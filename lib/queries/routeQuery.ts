@@ -3,10 +3,12 @@ import { queryOptions, skipToken } from '@tanstack/react-query';
 import { getRoute } from '@/lib/api/directions';
 import type { Coordinates, TravelMode } from '@/lib/api/schema';
 
+export const ROUTE_QUERY_KEY = ['route'] as const;
+
 /** The query is disabled while `origin` is null. */
 export function getRouteQuery(placeId: string, origin: Coordinates | null, mode: TravelMode) {
   return queryOptions({
-    queryKey: ['route', placeId, mode, origin],
+    queryKey: [...ROUTE_QUERY_KEY, placeId, mode, origin],
     queryFn: origin
       ? ({ signal }) =>
           getRoute({ placeId, originLat: origin.lat, originLng: origin.lng, mode }, signal)

@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 
+import { unavailableBilling } from './billing';
 import { deviceConnectivity } from './connectivity';
 import { deviceHaptics } from './haptics';
 import { deviceIdentity } from './identity';
@@ -11,6 +12,7 @@ import { deviceTokenStorage } from './tokenStorage';
 
 export const deviceServices: Services = {
   serverUrl: Constants.expoConfig?.extra?.serverUrl,
+  billing: unavailableBilling,
   connectivity: deviceConnectivity,
   haptics: deviceHaptics,
   identity: deviceIdentity,

@@ -1,5 +1,6 @@
 import { type ComponentType, createContext, use } from 'react';
 
+import type { Billing } from './billing';
 import type { Connectivity } from './connectivity';
 import type { Haptics } from './haptics';
 import type { IdentityService } from './identity';
@@ -11,6 +12,7 @@ import type { TokenStorage } from './tokenStorage';
 /** Everything that depends on the device or the deployment. The entry point provides it. */
 export interface Services {
   serverUrl: string;
+  billing: Billing;
   connectivity: Connectivity;
   haptics: Haptics;
   identity: IdentityService;

@@ -23,6 +23,18 @@ export function useIsSignedIn(): boolean {
   return useTokenStore((state) => state.token !== null);
 }
 
+function selectSignedInUserId({ user, status }: AccountState): string | null {
+  return user && status === 'signedIn' ? user.id : null;
+}
+
+export function useSignedInUserId(): string | null {
+  return useAccountStore(selectSignedInUserId);
+}
+
+export function getSignedInUserId(): string | null {
+  return selectSignedInUserId(useAccountStore.getState());
+}
+
 export function getSessionToken(): string | null {
   return useTokenStore.getState().token;
 }

@@ -11,7 +11,9 @@ import {
   useAccountStore,
   useTokenStore,
 } from '@/lib/stores/accountStore';
+import { clearEntitlement } from '@/lib/stores/entitlementStore';
 import { assignEntries, removeEntries } from '@/lib/stores/queueStore';
+import { removeSubscriptions } from '@/lib/stores/subscriptionsStore';
 
 import { clearLocalCopy, replayQueue } from './localCopy';
 
@@ -87,6 +89,8 @@ export async function deleteAccount(tokenStorage: TokenStorage): Promise<void> {
 
   useTokenStore.setState({ token: null });
   removeEntries((entry) => entry.userId === user?.id);
+  removeSubscriptions((subscription) => subscription.userId === user?.id);
+  clearEntitlement();
   clearLocalCopy();
   useAccountStore.setState(useAccountStore.getInitialState());
   replayQueue();

@@ -8,6 +8,10 @@ export function goBack(): void {
   else router.replace('/');
 }
 
+export function openPaywall(): void {
+  router.navigate('/paywall');
+}
+
 /** Returns the path of Restaurant Detail, which is also the path of the place's shared link. */
 export function getPlacePath(placeId: string): string {
   return `/p/${placeId}`;

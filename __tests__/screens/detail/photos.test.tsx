@@ -32,8 +32,8 @@ test.each([
 test('the counter shows how many photos are locked', async () => {
   await renderDetail({ photos: buildPhotos(2), lockedPhotoCount: 6 });
 
-  const counter = screen.getByRole('button', { name: 'View photos. 6 more come with Premium.' });
-  expect(counter).toHaveTextContent(/1 \/ 2.*6 more/);
+  const counter = screen.getByRole('button', { name: '6 more photos with Premium' });
+  expect(counter).toHaveTextContent(/6 more/);
 });
 
 test('a place without photos has no carousel', async () => {

@@ -17,13 +17,21 @@ import { PlaceHeading } from '@/lib/components/detail/PlaceHeading';
 import { SummarySection } from '@/lib/components/detail/SummarySection';
 import { VisitFacts } from '@/lib/components/detail/VisitFacts';
 import { MissingPlaceState } from '@/lib/components/place/MissingPlaceState';
+import { DailyLimitState } from '@/lib/components/premium/DailyLimitState';
 import { ReviewSection } from '@/lib/components/reviews/ReviewSection';
+import { useDetailOpenCounter, useIsOverDailyLimit } from '@/lib/hooks/useFairUse';
 import { usePlaceDetail } from '@/lib/hooks/usePlaceDetail';
 
 export default function PlaceDetailScreen() {
   const { placeId } = useLocalSearchParams<{ placeId: string }>();
+  const isOverDailyLimit = useIsOverDailyLimit(placeId);
+  return isOverDailyLimit ? <DailyLimitState /> : <PlaceDetailContent placeId={placeId} />;
+}
+
+function PlaceDetailContent({ placeId }: { placeId: string }) {
   const state = usePlaceDetail(placeId);
   const { status, place, detail, retry } = state;
+  useDetailOpenCounter(placeId, status === 'ready');
   if (!place) return status === 'loading' ? <DetailSkeleton /> : <MissingPlaceState {...state} />;
 
   const isOperational = place.businessStatus === 'operational';

@@ -10,5 +10,11 @@ export default function PhotosScreen() {
   // Only a link gets here before Restaurant Detail has loaded the photos.
   if (!detail?.photos.length) return <Redirect href={getPlacePath(placeId)} />;
 
-  return <PhotoViewer photos={detail.photos} initialIndex={Number(index)} />;
+  return (
+    <PhotoViewer
+      photos={detail.photos}
+      lockedCount={detail.lockedPhotoCount}
+      initialIndex={Number(index)}
+    />
+  );
 }

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Place } from '@/lib/api/schema';
-import { Card } from '@/lib/components/ui';
+import { Button, Card, Touchable } from '@/lib/components/ui';
+import { openPaywall } from '@/lib/utils/navigation';
 
 import { StepRow } from './StepRow';
 
@@ -11,10 +12,18 @@ export function LockedSteps({ place, stepCount }: { place: Place; stepCount: num
 
   return (
     <Card>
-      <StepRow
-        icon="lock"
-        title={t('directions.locked.title', { count: stepCount, name: place.name })}
-        subtitle={t('directions.locked.message')}
+      <Touchable onPress={openPaywall}>
+        <StepRow
+          icon="lock"
+          title={t('directions.locked.title', { count: stepCount, name: place.name })}
+          subtitle={t('directions.locked.message')}
+        />
+      </Touchable>
+      <Button
+        size="medium"
+        label={t('directions.locked.action')}
+        className="mx-3.5 mb-3.5"
+        onPress={openPaywall}
       />
     </Card>
   );

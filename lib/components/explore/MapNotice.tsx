@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { WiderRadiusButton } from '@/lib/components/premium/searchUpsells';
 import { Banner, Card, ChipRow, Text } from '@/lib/components/ui';
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import type { PlaceSearch } from '@/lib/hooks/usePlaceSearch';
@@ -55,6 +56,7 @@ function NoMatchesCard({ search }: { search: CompletedSearch }) {
           {t('explore.map.emptyMessage')}
         </Text>
       </View>
+      <WiderRadiusButton search={search} className="mx-gutter my-1.5" />
       <ChipRow>
         <RemoveFilterChips filter={search.filter} />
       </ChipRow>

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { WiderRadiusButton } from '@/lib/components/premium/searchUpsells';
 import { Button, EmptyState } from '@/lib/components/ui';
 import { formatDistance } from '@/lib/i18n/format';
 import type { CompletedSearch } from '@/lib/queries/searchQuery';
@@ -20,6 +21,7 @@ export function NoMatchesState({ search }: { search: CompletedSearch }) {
       title={t('explore.empty.title')}
       message={t('explore.empty.message', { radius: formatDistance(radiusM, units) })}
     >
+      <WiderRadiusButton search={search} />
       <View className="flex-row flex-wrap justify-center gap-x-2">
         <RemoveFilterChips filter={filter} />
       </View>

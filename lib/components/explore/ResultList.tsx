@@ -5,6 +5,7 @@ import { RefreshControl, View } from 'react-native';
 
 import type { NearbyPlace } from '@/lib/api/schema';
 import { PlaceCard } from '@/lib/components/place/PlaceCard';
+import { FullListFooter } from '@/lib/components/premium/searchUpsells';
 import type { CompletedSearch } from '@/lib/queries/searchQuery';
 import { useColors } from '@/lib/theme/useColors';
 
@@ -41,6 +42,7 @@ export function ResultList({ search, onRefresh }: ResultListProps) {
       keyExtractor={(place) => place.placeId}
       renderItem={renderPlace}
       ListHeaderComponent={<ResultSummary search={search} />}
+      ListFooterComponent={<FullListFooter search={search} />}
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={
         <RefreshControl

@@ -3,11 +3,11 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { Place, PlaceDetail } from '@/lib/api/schema';
 import { PlacePhoto } from '@/lib/components/place/PlacePhoto';
-import { openPhotos } from '@/lib/utils/navigation';
+import { openPaywall, openPhotos } from '@/lib/utils/navigation';
 
 import { PhotoCounter } from './PhotoCounter';
 import { PhotoPager } from './PhotoPager';
-import { usePhotoIndex } from './usePhotoIndex';
+import { getPhotoPages, LOCKED_PAGE, usePhotoIndex } from './photoPages';
 
 const MAX_TAP_DISTANCE = 8;
 
@@ -21,7 +21,9 @@ interface PhotoCarouselProps {
 export function PhotoCarousel({ place, detail, height }: PhotoCarouselProps) {
   const cardUrls = place.photoUrl ? [place.photoUrl] : [];
   const urls = detail?.photos.map((photo) => photo.url) ?? cardUrls;
-  const [index, setIndex] = usePhotoIndex(urls);
+  const lockedCount = detail?.lockedPhotoCount ?? 0;
+  const pages = getPhotoPages(urls, lockedCount);
+  const [index, setIndex] = usePhotoIndex(pages);
 
   const renderPhoto = (url: string | null) => (
     <PlacePhoto
@@ -38,7 +40,7 @@ export function PhotoCarousel({ place, detail, height }: PhotoCarouselProps) {
     .enabled(detail !== undefined)
     .maxDistance(MAX_TAP_DISTANCE)
     .runOnJS(true)
-    .onStart(openViewer);
+    .onStart(pages[index] === LOCKED_PAGE ? openPaywall : openViewer);
 
   return (
     <View>
@@ -46,6 +48,7 @@ export function PhotoCarousel({ place, detail, height }: PhotoCarouselProps) {
         <View collapsable={false}>
           <PhotoPager
             urls={urls}
+            lockedCount={lockedCount}
             index={index}
             height={height}
             renderPhoto={renderPhoto}
@@ -57,7 +60,7 @@ export function PhotoCarousel({ place, detail, height }: PhotoCarouselProps) {
         <PhotoCounter
           position={index + 1}
           photoCount={urls.length}
-          lockedCount={detail.lockedPhotoCount}
+          lockedCount={lockedCount}
           onPress={openViewer}
         />
       )}

@@ -7,6 +7,9 @@ import {
   type CarouselRef,
 } from 'react-native-reanimated-carousel';
 
+import { LockedPhotos } from './LockedPhotos';
+import { getPhotoPages, LOCKED_PAGE } from './photoPages';
+
 const SWIPE_THRESHOLD = 10;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -17,6 +20,8 @@ function configurePanGesture(gesture: CarouselPanGesture) {
 
 interface PhotoPagerProps {
   urls: string[];
+  /** Adds a last page that stands for this many locked photos. */
+  lockedCount: number;
   index: number;
   height: number;
   renderPhoto: (url: string) => ReactElement;
@@ -24,12 +29,24 @@ interface PhotoPagerProps {
 }
 
 /** Pages through photos at the window's width. Screen readers adjust it like a slider. */
-export function PhotoPager({ urls, index, height, renderPhoto, onIndexChange }: PhotoPagerProps) {
+export function PhotoPager({
+  urls,
+  lockedCount,
+  index,
+  height,
+  renderPhoto,
+  onIndexChange,
+}: PhotoPagerProps) {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const carouselRef = useRef<CarouselRef>(null);
   // The provider bills each photo, so neighbours load only once the user starts paging.
   const [hasPaged, setHasPaged] = useState(false);
+  const pages = getPhotoPages(urls, lockedCount);
+  const spokenPage =
+    pages[index] === LOCKED_PAGE
+      ? t('photos.lockedPage', { count: lockedCount })
+      : t('photos.position', { position: index + 1, photoCount: urls.length });
 
   useEffect(() => {
     const carousel = carouselRef.current;
@@ -38,7 +55,7 @@ export function PhotoPager({ urls, index, height, renderPhoto, onIndexChange }: 
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
     const nextIndex = nativeEvent.actionName === 'increment' ? index + 1 : index - 1;
-    if (nextIndex in urls) onIndexChange(nextIndex);
+    if (nextIndex in pages) onIndexChange(nextIndex);
   }
 
   return (
@@ -47,18 +64,20 @@ export function PhotoPager({ urls, index, height, renderPhoto, onIndexChange }: 
       // `role="slider"` does not set the adjustable trait on iOS.
       accessibilityRole="adjustable"
       aria-label={t('photos.title')}
-      aria-valuetext={t('photos.position', { position: index + 1, photoCount: urls.length })}
+      aria-valuetext={spokenPage}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={handleAccessibilityAction}
     >
       <Carousel
         ref={carouselRef}
-        data={urls}
+        data={pages}
         defaultIndex={index}
         renderWindowSize={hasPaged ? 2 : 1}
         overscrollEnabled={false}
         style={{ width, height }}
-        renderItem={({ item }) => renderPhoto(item)}
+        renderItem={({ item }) =>
+          item === LOCKED_PAGE ? <LockedPhotos count={lockedCount} /> : renderPhoto(item)
+        }
         onConfigurePanGesture={configurePanGesture}
         onScrollStart={() => setHasPaged(true)}
         onSnapToItem={onIndexChange}

@@ -1,25 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconButton, Text } from '@/lib/components/ui';
+import { Icon, IconButton, Text } from '@/lib/components/ui';
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import type { IconName } from '@/lib/theme/icons';
 
 interface PhotoStepperProps {
   index: number;
   photoCount: number;
+  /** Includes the page of the locked photos. */
+  pageCount: number;
   onIndexChange: (index: number) => void;
 }
 
 /** The counter between two buttons, which page for those who cannot swipe. */
-export function PhotoStepper({ index, photoCount, onIndexChange }: PhotoStepperProps) {
+export function PhotoStepper({ index, photoCount, pageCount, onIndexChange }: PhotoStepperProps) {
   const { t } = useTranslation();
   const values = { position: index + 1, photoCount };
   const spokenPosition = t('photos.position', values);
-  useAnnouncement(spokenPosition);
+  const isLockedPage = index >= photoCount;
+  useAnnouncement(isLockedPage ? t('photos.unlock') : spokenPosition);
 
   function renderButton(icon: IconName, label: string, targetIndex: number) {
-    const isDisabled = targetIndex < 0 || targetIndex >= photoCount;
+    const isDisabled = targetIndex < 0 || targetIndex >= pageCount;
     return (
       <IconButton
         icon={icon}
@@ -35,9 +38,13 @@ export function PhotoStepper({ index, photoCount, onIndexChange }: PhotoStepperP
   return (
     <View className="flex-row items-center gap-1">
       {renderButton('chevron-left', t('photos.previous'), index - 1)}
-      <Text variant="bodyStrong" color="white" aria-label={spokenPosition}>
-        {t('photos.counter', values)}
-      </Text>
+      {isLockedPage ? (
+        <Icon name="lock" color="white" />
+      ) : (
+        <Text variant="bodyStrong" color="white" aria-label={spokenPosition}>
+          {t('photos.counter', values)}
+        </Text>
+      )}
       {renderButton('chevron-right', t('photos.next'), index + 1)}
     </View>
   );

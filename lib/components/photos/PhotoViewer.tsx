@@ -3,26 +3,29 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Photo } from '@/lib/api/schema';
-import { IconButton, LightStatusBar } from '@/lib/components/ui';
-import { goBack } from '@/lib/utils/navigation';
+import { Button, IconButton, LightStatusBar } from '@/lib/components/ui';
+import { goBack, openPaywall } from '@/lib/utils/navigation';
 
 import { PhotoCredits } from './PhotoCredits';
 import { PhotoPager } from './PhotoPager';
+import { getPhotoPages, usePhotoIndex } from './photoPages';
 import { PhotoStepper } from './PhotoStepper';
-import { usePhotoIndex } from './usePhotoIndex';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
 interface PhotoViewerProps {
   photos: Photo[];
+  lockedCount: number;
   initialIndex: number;
 }
 
 /** Uncropped photos on black, in both themes, with their credits. */
-export function PhotoViewer({ photos, initialIndex }: PhotoViewerProps) {
+export function PhotoViewer({ photos, lockedCount, initialIndex }: PhotoViewerProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const [index, setIndex] = usePhotoIndex(photos, initialIndex);
+  const urls = photos.map(({ url }) => url);
+  const pages = getPhotoPages(urls, lockedCount);
+  const [index, setIndex] = usePhotoIndex(pages, initialIndex);
   const photo = photos[index];
 
   return (
@@ -34,13 +37,19 @@ export function PhotoViewer({ photos, initialIndex }: PhotoViewerProps) {
       >
         <View className="min-h-14 flex-row items-center justify-between px-3.5">
           <IconButton icon="close" color="white" label={t('common.close')} onPress={goBack} />
-          {photos.length > 1 && (
-            <PhotoStepper index={index} photoCount={photos.length} onIndexChange={setIndex} />
+          {pages.length > 1 && (
+            <PhotoStepper
+              index={index}
+              photoCount={photos.length}
+              pageCount={pages.length}
+              onIndexChange={setIndex}
+            />
           )}
         </View>
       </View>
       <PhotoPager
-        urls={photos.map(({ url }) => url)}
+        urls={urls}
+        lockedCount={lockedCount}
         index={index}
         height={height}
         renderPhoto={(url) => <ZoomablePhoto url={url} />}
@@ -50,7 +59,11 @@ export function PhotoViewer({ photos, initialIndex }: PhotoViewerProps) {
         className="absolute inset-x-0 bottom-0 bg-backdrop"
         style={{ paddingBottom: insets.bottom }}
       >
-        {photo && <PhotoCredits photo={photo} />}
+        {photo ? (
+          <PhotoCredits photo={photo} />
+        ) : (
+          <Button label={t('photos.unlock')} className="mx-gutter my-3" onPress={openPaywall} />
+        )}
       </View>
     </View>
   );

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BillingWarning } from '@/lib/components/premium/BillingWarning';
 import { Dialog, IconTile, ListCard, ListRow, Section } from '@/lib/components/ui';
 import { useServices } from '@/lib/services/services';
 import { useAccountStore } from '@/lib/stores/accountStore';
@@ -56,7 +57,9 @@ export function AccountActions() {
         onConfirm={() => deletion.mutate()}
         // A request that is on its way cannot be cancelled.
         onCancel={() => !deletion.isPending && setIsDialogVisible(false)}
-      />
+      >
+        <BillingWarning />
+      </Dialog>
     </Section>
   );
 }

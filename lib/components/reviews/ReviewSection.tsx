@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { PlaceDetail, Review } from '@/lib/api/schema';
+import { PaywallRow } from '@/lib/components/premium/PaywallRow';
 import { NoteCard, Section, Text } from '@/lib/components/ui';
 import { useUserDiets } from '@/lib/hooks/useUserDiets';
 import { moveToFront } from '@/lib/utils/arrays';
@@ -33,10 +34,7 @@ export function ReviewSection({ detail }: { detail: PlaceDetail }) {
           />
         ))}
         {detail.lockedReviewCount > 0 && (
-          <NoteCard
-            icon="lock-outline"
-            message={t('detail.reviews.locked', { count: detail.lockedReviewCount })}
-          />
+          <PaywallRow title={t('detail.reviews.locked', { count: detail.lockedReviewCount })} />
         )}
       </View>
     </Section>

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
 
@@ -13,6 +14,8 @@ interface DialogProps {
   isConfirming?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
+  /** Shown between the message and the buttons. */
+  children?: ReactNode;
 }
 
 /** Asks before a destructive action. */
@@ -24,6 +27,7 @@ export function Dialog({
   isConfirming,
   onConfirm,
   onCancel,
+  children,
 }: DialogProps) {
   const { t } = useTranslation();
 
@@ -49,6 +53,7 @@ export function Dialog({
           <Text variant="small" color="muted" className="mb-2 text-center">
             {message}
           </Text>
+          {children}
           <Button
             variant="destructive"
             label={confirmLabel}

@@ -11,8 +11,10 @@ import links from './links.json';
 import location from './location.json';
 import map from './map.json';
 import onboarding from './onboarding.json';
+import paywall from './paywall.json';
 import photos from './photos.json';
 import place from './place.json';
+import premium from './premium.json';
 import profile from './profile.json';
 
 export const en = {
@@ -29,7 +31,9 @@ export const en = {
   location,
   map,
   onboarding,
+  paywall,
   photos,
   place,
+  premium,
   profile,
 };

@@ -1,0 +1,75 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type ViewProps } from 'react-native';
+
+import { Card, Icon, Text } from '@/lib/components/ui';
+import { formatDistance } from '@/lib/i18n/format';
+import { usePreferencesStore } from '@/lib/stores/preferencesStore';
+import { MAX_DAILY_DETAIL_OPENS, TIER_LIMITS } from '@/lib/utils/tiers';
+
+import { useIsLargeText } from './useIsLargeText';
+
+export function ComparisonTable() {
+  const { t } = useTranslation(undefined, { keyPrefix: 'paywall.table' });
+  const units = usePreferencesStore((state) => state.units);
+  const { free, premium } = TIER_LIMITS;
+  const formatExact = (value: number) => t('exact', { value });
+  const formatMaximum = (value: number) => t('maximum', { value });
+  const rows = [
+    [t('radius'), formatDistance(free.radiusM, units), formatDistance(premium.radiusM, units)],
+    [t('results'), formatExact(free.resultCount), formatMaximum(premium.resultCount)],
+    [t('photos'), formatExact(free.photoCount), formatMaximum(premium.photoCount)],
+    [t('reviews'), formatExact(free.reviewCount), formatMaximum(premium.reviewCount)],
+    [t('detailOpens'), formatExact(MAX_DAILY_DETAIL_OPENS), t('unlimited')],
+  ];
+
+  return (
+    <Card>
+      <Row aria-hidden label="" free={t('free')} premium={t('premium')} />
+      {rows.map(([label, freeValue, premiumValue]) => (
+        <Row
+          key={label}
+          aria-label={t('spokenRow', { label, free: freeValue, premium: premiumValue })}
+          label={label}
+          free={freeValue}
+          premium={premiumValue}
+        />
+      ))}
+      <Row
+        aria-label={t('spokenDirections')}
+        label={t('directions')}
+        free={<Icon name="minus" size={16} color="muted" />}
+        premium={<Icon name="check" color="accent" />}
+      />
+    </Card>
+  );
+}
+
+interface RowProps extends ViewProps {
+  label: ReactNode;
+  free: ReactNode;
+  premium: ReactNode;
+}
+
+function Row({ label, free, premium, ...props }: RowProps) {
+  const isLargeText = useIsLargeText();
+
+  return (
+    <View accessible className="flex-row flex-wrap" {...props}>
+      <View className={clsx('justify-center px-3.5 py-1.5', isLargeText ? 'w-full' : 'w-[57%]')}>
+        <Text variant="small">{label}</Text>
+      </View>
+      <View className="min-h-[34px] flex-[2] justify-center">
+        <Text variant="small" color="muted" className="text-center">
+          {free}
+        </Text>
+      </View>
+      <View className="flex-[3] justify-center bg-accent-tint px-1">
+        <Text variant="smallStrong" color="accent" className="text-center">
+          {premium}
+        </Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import type { Checkout } from '@/lib/hooks/useCheckout';
+import { useIsCompactScreen } from '@/lib/hooks/useIsCompactScreen';
+import type { PlanSelection } from '@/lib/hooks/usePlans';
+
+import { CheckoutBanner } from './CheckoutBanner';
+import { CheckoutButton } from './CheckoutButton';
+import { ComparisonTable } from './ComparisonTable';
+import { PaywallHeader } from './PaywallHeader';
+import { PaywallLinks } from './PaywallLinks';
+import { PlanPicker } from './PlanPicker';
+import { useIsLargeText } from './useIsLargeText';
+
+interface OfferViewProps {
+  planSelection: PlanSelection;
+  checkout: Checkout;
+}
+
+/** The Paywall of a free user. The links scroll with the offer where pinning them leaves no room. */
+export function OfferView({ planSelection, checkout }: OfferViewProps) {
+  const { t } = useTranslation();
+  const isCompact = useIsCompactScreen();
+  const isLargeText = useIsLargeText();
+  const areLinksPinned = !isCompact && !isLargeText;
+  const links = <PaywallLinks checkout={checkout} hasPlans={planSelection.status === 'ready'} />;
+
+  return (
+    <>
+      <ScrollView contentContainerClassName="gap-3.5 px-gutter">
+        <PaywallHeader
+          icon={isCompact ? undefined : 'crown'}
+          title={t('premium.name')}
+          message={t('paywall.tagline')}
+        />
+        <ComparisonTable />
+        <PlanPicker planSelection={planSelection} disabled={checkout.runningActionType !== null} />
+        {!areLinksPinned && links}
+      </ScrollView>
+      <View className="gap-2 px-gutter pb-1.5 pt-2">
+        {checkout.notice && <CheckoutBanner notice={checkout.notice} />}
+        <CheckoutButton planSelection={planSelection} checkout={checkout} />
+      </View>
+      {areLinksPinned && links}
+    </>
+  );
+}
