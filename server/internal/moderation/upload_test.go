@@ -3,6 +3,7 @@ package moderation_test
 import (
 	"io"
 	"net/http"
+	"runtime"
 	"sync"
 	"testing"
 
@@ -55,6 +56,20 @@ func TestFileOfExactlyTheLimitIsAccepted(t *testing.T) {
 	response := server.sendUpload(t, imagetest.PadFile(imagetest.BuildCameraJPEG(t), maxPhotoBytes))
 
 	assert.Equal(t, http.StatusAccepted, response.Status)
+}
+
+// This test is not parallel, because it counts the allocations of the whole process.
+func TestUploadIsNeverHeldInMemory(t *testing.T) {
+	server := apitest.StartServerWithPlace(t)
+	file := imagetest.PadFile(imagetest.BuildCameraJPEG(t), maxPhotoBytes)
+	request := fixture{Server: server, diner: server.SignIn(t, "diner")}.buildUploadRequest(t, "menu", file)
+	var before, after runtime.MemStats
+
+	runtime.ReadMemStats(&before)
+	requirePhotoID(t, server.Send(t, request))
+	runtime.ReadMemStats(&after)
+
+	assert.Less(t, after.TotalAlloc-before.TotalAlloc, uint64(maxPhotoBytes))
 }
 
 func TestMalformedFormIsAnInvalidRequest(t *testing.T) {
