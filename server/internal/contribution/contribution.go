@@ -1,4 +1,4 @@
-// Package contribution stores diners' votes and ratings, and recounts them. See docs/diet-rules.md.
+// Package contribution stores diners' votes and ratings, and recounts them. See docs/votes.md.
 package contribution
 
 import (
