@@ -1,5 +1,5 @@
 -- +goose Up
--- Deleting a row deletes the account: every reference to it cascades or is set to null.
+-- Deleting a row deletes the account: each reference below cascades or is set to null.
 create table users (
   id uuid primary key default gen_random_uuid(),
   auth_provider text not null check (auth_provider in ('apple', 'google')),

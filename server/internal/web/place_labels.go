@@ -2,6 +2,7 @@ package web
 
 import (
 	"fmt"
+	"math"
 	"strings"
 
 	"golang.org/x/text/cases"
@@ -55,6 +56,15 @@ func formatDinerCount(count int) string {
 		return "1 diner"
 	}
 	return fmt.Sprintf("%d diners", count)
+}
+
+// formatRating returns "" for nil.
+func formatRating(rating *float64) string {
+	if rating == nil {
+		return ""
+	}
+	// Halves round up, as in the app. Sprintf alone would turn 4.25 into 4.2.
+	return fmt.Sprintf("%.1f", math.Round(*rating*10)/10)
 }
 
 // formatDiet turns gluten_free into "Gluten-free".

@@ -2,7 +2,6 @@ package web
 
 import (
 	"errors"
-	"fmt"
 	"net/http"
 	"regexp"
 	"strings"
@@ -24,18 +23,19 @@ var (
 // placeView is the data of the place page.
 type placeView struct {
 	place.Place
-	PublicURL    string
-	Description  string
-	CuisineLabel string
-	RatingLabel  string
-	DialNumber   string
-	PhotoURL     string
-	PhotoAuthors []place.Attribution
-	MatchingTags []tagView
-	DisputedTags []tagView
-	Status       statusView
-	WeeklyHours  []dayView
-	StoreLinks   []storeLink
+	PublicURL        string
+	Description      string
+	CuisineLabel     string
+	RatingLabel      string
+	DinerRatingLabel string
+	DialNumber       string
+	PhotoURL         string
+	PhotoAuthors     []place.Attribution
+	MatchingTags     []tagView
+	DisputedTags     []tagView
+	Status           statusView
+	WeeklyHours      []dayView
+	StoreLinks       []storeLink
 }
 
 func (s *Site) servePlacePage(c *gin.Context) {
@@ -69,17 +69,16 @@ func renderPlaceError(c *gin.Context, status int, err error) {
 
 func (s *Site) buildPlaceView(source place.Place) placeView {
 	view := placeView{
-		Place:        source,
-		PublicURL:    s.Settings.PublicURL,
-		CuisineLabel: formatCuisine(source.Cuisine),
-		DialNumber:   strings.ReplaceAll(source.PhoneNumber, " ", ""),
-		StoreLinks:   s.listStoreLinks(),
+		Place:            source,
+		PublicURL:        s.Settings.PublicURL,
+		CuisineLabel:     formatCuisine(source.Cuisine),
+		RatingLabel:      formatRating(source.Rating),
+		DinerRatingLabel: formatRating(source.DinerSummary.ComputeRating()),
+		DialNumber:       strings.ReplaceAll(source.PhoneNumber, " ", ""),
+		StoreLinks:       s.listStoreLinks(),
 	}
 	view.MatchingTags, view.DisputedTags = buildTagViews(source.DietTags())
 	view.Status, view.WeeklyHours = buildHoursViews(source.Card, s.Now())
-	if source.Rating != nil {
-		view.RatingLabel = fmt.Sprintf("%.1f", *source.Rating)
-	}
 	if len(source.Photos) > 0 {
 		view.PhotoURL = s.PhotoSigner.SignURL(source.ID, 0)
 		view.PhotoAuthors = source.Photos[0].Authors

@@ -146,3 +146,11 @@ func TestPlacePageLinksOnlyToConfiguredStores(t *testing.T) {
 	assert.Contains(t, page, `href="https://store.example/sumac">App Store`)
 	assert.NotContains(t, page, "Google Play")
 }
+
+func TestPlacePageShowsTheDinersRatingApartFromGoogles(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServerWithPlace(t, func(place *fakegoogle.Place) { place.Rating, place.RatingCount = 4.7, 812 })
+	server.SignIn(t, "diner").Send(t, http.MethodPost, "/places/"+apitest.PlaceID+"/rating", `{"stars": 3}`)
+
+	assert.Regexp(t, `(?s)Rated 4\.7.*812 on Google.*Rated 3\.0.*1 on Sumac`, getPage(t, server, "/p/"+apitest.PlaceID, http.StatusOK))
+}
