@@ -18,6 +18,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 /** On iOS only a swipe from the edge goes back, so that any other swipe pages the photos. */
 const CAROUSEL_ROUTE_OPTIONS = { fullScreenGestureEnabled: false };
+const VIEWER_ROUTE_OPTIONS = { ...CAROUSEL_ROUTE_OPTIONS, animation: 'fade' } as const;
 
 export default function RootLayout() {
   return (
@@ -45,10 +46,11 @@ function RootStack() {
         <Stack.Screen name="diets" options={SHEET_ROUTE_OPTIONS} />
         <Stack.Screen name="trip-label" options={SHEET_ROUTE_OPTIONS} />
         <Stack.Screen name="p/[placeId]/index" options={CAROUSEL_ROUTE_OPTIONS} />
-        <Stack.Screen
-          name="p/[placeId]/photos"
-          options={{ ...CAROUSEL_ROUTE_OPTIONS, animation: 'fade' }}
-        />
+        <Stack.Screen name="p/[placeId]/photos" options={VIEWER_ROUTE_OPTIONS} />
+        <Stack.Screen name="p/[placeId]/diner-photos" options={VIEWER_ROUTE_OPTIONS} />
+        <Stack.Screen name="p/[placeId]/visit" options={SHEET_ROUTE_OPTIONS} />
+        <Stack.Screen name="p/[placeId]/add-photo" options={SHEET_ROUTE_OPTIONS} />
+        <Stack.Screen name="p/[placeId]/report" options={SHEET_ROUTE_OPTIONS} />
       </Stack>
       <BackgroundTasks />
       <ToastHost />

@@ -1,5 +1,3 @@
-import './sockets';
-
 import { act } from '@testing-library/react-native';
 import { router } from 'expo-router';
 

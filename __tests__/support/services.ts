@@ -31,7 +31,7 @@ beforeEach(() => {
         return () => (connectivityListener = undefined);
       },
     },
-    haptics: { playImpact: jest.fn() },
+    haptics: { playImpact: jest.fn(), playSuccess: jest.fn() },
     identity: { requestCredential: jest.fn() },
     tokenStorage: {
       getToken: async () => storedToken,
@@ -46,6 +46,11 @@ beforeEach(() => {
       hasPermission: jest.fn().mockResolvedValue(true),
       requestPermission: jest.fn().mockResolvedValue(undefined),
       getPosition: jest.fn().mockResolvedValue(PARIS),
+      openSettings: jest.fn(),
+    },
+    photoPicker: {
+      requestCameraPermission: jest.fn().mockResolvedValue(true),
+      pickPhoto: jest.fn().mockResolvedValue({ uri: 'file:///menu.jpg', file: 'menu.jpg' }),
       openSettings: jest.fn(),
     },
     MapView: DeviceMapView,

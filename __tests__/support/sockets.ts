@@ -1,7 +1,5 @@
 import { act } from '@testing-library/react-native';
 
-import { advanceTime } from './app';
-
 /** The sockets that the app has opened in the current test, oldest first. */
 export const sockets = [];
 
@@ -21,9 +19,14 @@ beforeEach(() => {
 /** Delivers an `open`, `message` or `close` event to the latest socket. */
 export async function emitSocketEvent(type, event = {}) {
   await act(async () => sockets.at(-1)[`on${type}`](event));
-  await advanceTime(0);
+  await act(() => jest.advanceTimersByTimeAsync(0));
 }
 
 export function pushMessage(message) {
   return emitSocketEvent('message', { data: JSON.stringify(message) });
+}
+
+/** Returns the messages that the app has sent on the latest socket. */
+export function getSentMessages() {
+  return sockets.at(-1).send.mock.calls.map(([json]) => JSON.parse(json));
 }

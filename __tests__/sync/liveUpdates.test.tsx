@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { renderSignedIn, signOut } from '../support/account';
 import { getAccount, getSessionTokens } from '../support/accountServer';
-import { advanceTime } from '../support/app';
+import { advanceTime, renderApp } from '../support/app';
 import { buildFavorite, LAST_WEEK } from '../support/favorites';
 import { returnToForeground } from '../support/services';
 import { emitSocketEvent, pushMessage, sockets } from '../support/sockets';
@@ -11,7 +11,7 @@ test('the socket sends the token in a message, not in its URL', async () => {
   await renderSignedIn();
   await emitSocketEvent('open');
 
-  const [{ url, send }] = sockets;
+  const { url, send } = sockets.at(-1);
   expect(url).toBe('wss://sumac.example/live');
   expect(JSON.parse(send.mock.lastCall[0])).toEqual({
     type: 'authenticate',
@@ -41,7 +41,7 @@ test("another device's diets apply to the search", async () => {
 });
 
 test('the delay before a reconnect grows with each failure', async () => {
-  await renderSignedIn();
+  await renderApp();
   await emitSocketEvent('close', { code: 1006 });
   await advanceTime(1_000);
   await emitSocketEvent('close', { code: 1006 });
@@ -60,8 +60,10 @@ test('a socket closed for a dead token expires the session', async () => {
   expect(screen.getByText('Your session has expired')).toBeOnTheScreen();
 });
 
-test('signing out closes the socket', async () => {
+test('signing out closes the authenticated socket', async () => {
   await renderSignedIn();
+  const { close } = sockets.at(-1);
+
   await signOut();
-  expect(sockets.at(-1).close).toHaveBeenCalled();
+  expect(close).toHaveBeenCalled();
 });

@@ -7,6 +7,7 @@ import { getDevServerUrl } from '../serverUrl';
 import { browserConnectivity } from './browserConnectivity';
 import { browserLinks } from './browserLinks';
 import { browserLocation } from './browserLocation';
+import { browserPhotoPicker } from './browserPhotoPicker';
 import { browserTokenStorage } from './browserTokenStorage';
 import { testIdentity } from '../signIn/testIdentity';
 import { PreviewMapView } from './map/PreviewMapView';
@@ -17,10 +18,11 @@ registerApp(
     serverUrl: localStorage.getItem('dev.serverUrl') ?? getDevServerUrl(window.location.href),
     billing: sandboxBilling,
     connectivity: browserConnectivity,
-    haptics: { playImpact: async () => {} },
+    haptics: { playImpact: async () => {}, playSuccess: async () => {} },
     identity: testIdentity,
     links: browserLinks,
     location: browserLocation,
+    photoPicker: browserPhotoPicker,
     tokenStorage: browserTokenStorage,
     MapView: PreviewMapView,
   },

@@ -44,3 +44,10 @@ export function startPinch(page) {
   const getPositions = (progress) => [165 - 130 * progress, 225 + 130 * progress];
   return moveTouches(page, getPositions, { shouldRelease: false });
 }
+
+export async function scrollToSection(page, title) {
+  const { y } = await getControl(page, title, 'heading').boundingBox();
+  await page
+    .getByTestId('detail-scroll')
+    .evaluate((view, offset) => (view.scrollTop += offset), y - 120);
+}

@@ -1,6 +1,6 @@
 import { buildTag } from '../../__tests__/support/builders';
-import { getControl, pressControl } from '../flows/controls';
-import { openFirstPlace } from '../flows/detail';
+import { pressControl } from '../flows/controls';
+import { openFirstPlace, scrollToSection } from '../flows/detail';
 import { openExplore } from '../flows/explore';
 import { failRequests, setOnline, stallRequests, transformResponses } from '../flows/network';
 import { captureScreen } from '../support/capture';
@@ -18,13 +18,6 @@ async function openPlaceWith(page, overrides, diets) {
   const endpoint = await findPlaceEndpoint(page, diets);
   await transformResponses(page, endpoint, (detail) => ({ ...detail, ...overrides }));
   await page.goto(endpoint.replace('/places/', '/p/'));
-}
-
-async function scrollToSection(page, title) {
-  const { y } = await getControl(page, title, 'heading').boundingBox();
-  await page
-    .getByTestId('detail-scroll')
-    .evaluate((view, offset) => (view.scrollTop += offset), y - 120);
 }
 
 test('detail', async ({ page }) => {

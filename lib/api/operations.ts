@@ -11,3 +11,5 @@ export type ResponseBody<Id extends keyof operations> = operations[Id]['response
 }
   ? JsonContent<Response>
   : never;
+
+export type RequestBody<Id extends keyof operations> = JsonContent<operations[Id]['requestBody']>;

@@ -4,17 +4,14 @@ import { isUnreachableError } from '@/lib/api/errors';
 import type { Coordinates } from '@/lib/api/schema';
 import { type CompletedSearch, findLastSearch, getSearchQuery } from '@/lib/queries/searchQuery';
 import { useServices } from '@/lib/services/services';
-import { useExploreStore } from '@/lib/stores/exploreStore';
-import {
-  type LocationFailure,
-  refreshLocation,
-  useLocationStore,
-} from '@/lib/stores/locationStore';
+import { type LocationFailure, refreshLocation } from '@/lib/stores/locationStore';
+import { useWatchedPlaces } from '@/lib/stores/watchedPlacesStore';
 import { matchesFilter } from '@/lib/utils/searchFilter';
 import { lockSearch } from '@/lib/utils/tiers';
 
 import { useIsOnline } from './useIsOnline';
 import { useTier } from './usePremium';
+import { useSearchCenter } from './useSearchCenter';
 import { useSearchFilter } from './useSearchFilter';
 
 export type SearchState =
@@ -38,9 +35,7 @@ export function usePlaceSearch(): PlaceSearch {
   const isOnline = useIsOnline();
   const tier = useTier();
   const filter = useSearchFilter();
-  const area = useExploreStore((state) => state.area);
-  const { position, failure } = useLocationStore();
-  const center = area.kind === 'device' ? position : area.center;
+  const { area, center, failure } = useSearchCenter();
   const { data, error, isFetching, refetch } = useQuery(getSearchQuery(area, center, filter));
 
   function findCachedSearch(): CompletedSearch | undefined {
@@ -68,5 +63,6 @@ export function usePlaceSearch(): PlaceSearch {
   }
 
   const state = getState();
+  useWatchedPlaces(state.search?.places ?? []);
   return { state, center: state.search?.center ?? center, isFetching, refresh };
 }

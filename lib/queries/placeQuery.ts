@@ -4,6 +4,7 @@ import { getPlace } from '@/lib/api/places';
 import type { Place } from '@/lib/api/schema';
 import { findSavedPlace, receivePlaces } from '@/lib/stores/savedPlacesStore';
 
+import { getCachedNameSearches } from './nameSearchQuery';
 import { getCachedSearches } from './searchQuery';
 
 export const PLACE_QUERY_KEY = ['place'] as const;
@@ -22,7 +23,7 @@ export function getPlaceQuery(placeId: string) {
 
 /** Returns a cached card of `placeId`. Every cache that holds cards is read here. */
 export function findCachedPlace(client: QueryClient, placeId: string): Place | undefined {
-  const searchResult = getCachedSearches(client)
+  const searchResult = [...getCachedSearches(client), ...getCachedNameSearches(client)]
     .flatMap((search) => search.places)
     .find((place) => place.placeId === placeId);
   return searchResult ?? findSavedPlace(placeId);

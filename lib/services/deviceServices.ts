@@ -7,6 +7,7 @@ import { deviceIdentity } from './identity';
 import { deviceLinks } from './links';
 import { deviceLocation } from './location';
 import { DeviceMapView } from './map/DeviceMapView';
+import { devicePhotoPicker } from './photoPicker';
 import type { Services } from './services';
 import { deviceTokenStorage } from './tokenStorage';
 
@@ -18,6 +19,7 @@ export const deviceServices: Services = {
   identity: deviceIdentity,
   links: deviceLinks,
   location: deviceLocation,
+  photoPicker: devicePhotoPicker,
   tokenStorage: deviceTokenStorage,
   MapView: DeviceMapView,
 };

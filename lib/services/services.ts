@@ -7,6 +7,7 @@ import type { IdentityService } from './identity';
 import type { LinkService } from './links';
 import type { LocationService } from './location';
 import type { MapViewProps } from './map/types';
+import type { PhotoPicker } from './photoPicker';
 import type { TokenStorage } from './tokenStorage';
 
 /** Everything that depends on the device or the deployment. The entry point provides it. */
@@ -18,6 +19,7 @@ export interface Services {
   identity: IdentityService;
   links: LinkService;
   location: LocationService;
+  photoPicker: PhotoPicker;
   tokenStorage: TokenStorage;
   /** Fills its parent. */
   MapView: ComponentType<MapViewProps>;

@@ -3,6 +3,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { Favorite, FavoriteTombstone, Preferences } from '@/lib/api/schema';
+import type { Visit } from '@/lib/utils/visits';
 
 import { useAccountStore } from './accountStore';
 import { createPersistedStore } from './createPersistedStore';
@@ -12,6 +13,7 @@ export interface Payloads {
   favorite: Favorite;
   favoriteRemoval: FavoriteTombstone;
   preferences: Preferences;
+  visit: Visit;
 }
 
 export type EntryKind = keyof Payloads;

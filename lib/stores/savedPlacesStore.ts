@@ -59,6 +59,13 @@ export function receivePlaces({
   );
 }
 
+/** Changes some fields of a stored card, if there is one. */
+export function patchSavedPlace(placeId: string, fields: Partial<Place>): void {
+  const savedPlace = useSavedPlacesStore.getState()[placeId];
+  if (!savedPlace?.place) return;
+  writeSavedPlaces([{ ...savedPlace, place: { ...savedPlace.place, ...fields } }]);
+}
+
 export function findSavedPlace(placeId: string): Place | undefined {
   const savedPlace = useSavedPlacesStore.getState()[placeId];
   return savedPlace?.place && !savedPlace.isRetired ? savedPlace.place : undefined;

@@ -8,6 +8,8 @@ import type { EntryKind, Payloads } from '@/lib/stores/queueStore';
 import { clearRefusals } from '@/lib/stores/syncStore';
 import { findExcessFavorites } from '@/lib/utils/favoriteVersions';
 
+import { sendVisits } from './sendVisits';
+
 interface EntrySender<Payload> {
   maxBatchSize: number;
   /**
@@ -21,6 +23,7 @@ export const ENTRY_KINDS: { [Kind in EntryKind]: EntrySender<Payloads[Kind]> } =
   favorite: { maxBatchSize: 500, send: sendFavorites },
   favoriteRemoval: { maxBatchSize: 1, send: sendFavoriteRemovals },
   preferences: { maxBatchSize: 1, send: sendPreferences },
+  visit: { maxBatchSize: 1, send: sendVisits },
 };
 
 async function sendFavorites(favorites: Favorite[], signal: AbortSignal): Promise<Favorite[]> {

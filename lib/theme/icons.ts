@@ -1,6 +1,6 @@
 import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 
-import type { Diet, TravelMode } from '@/lib/api/schema';
+import type { Diet, DinerPhotoKind, TravelMode } from '@/lib/api/schema';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
@@ -16,3 +16,8 @@ export const DIET_ICONS: Record<Diet, IconName> = {
 };
 
 export const TRAVEL_MODE_ICONS: Record<TravelMode, IconName> = { walk: 'walk', drive: 'car' };
+
+export const PHOTO_KIND_ICONS: Record<DinerPhotoKind, IconName> = {
+  menu: 'book-open-outline',
+  certificate: 'certificate-outline',
+};

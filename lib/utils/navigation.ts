@@ -26,6 +26,18 @@ export function openPhotos(placeId: string, index: number): void {
   router.navigate(`${getPlacePath(placeId)}/photos?index=${index}`);
 }
 
+export function openDinerPhotos(placeId: string, index: number): void {
+  router.navigate(`${getPlacePath(placeId)}/diner-photos?index=${index}`);
+}
+
+export function openPlaceSheet(placeId: string, sheet: 'visit' | 'add-photo' | 'report'): void {
+  router.navigate(`${getPlacePath(placeId)}/${sheet}`);
+}
+
+export function openPhotoReport(placeId: string, photoId: string): void {
+  router.navigate(`${getPlacePath(placeId)}/report?photoId=${photoId}`);
+}
+
 export function openDirections(placeId: string, mode: TravelMode = 'walk'): void {
   router.navigate(`${getPlacePath(placeId)}/directions?mode=${mode}`);
 }

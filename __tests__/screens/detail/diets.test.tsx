@@ -8,14 +8,22 @@ import { stubPlaceDetail } from '../../support/places';
 const DISPUTED = { state: 'disputed', isMatch: false, rejectCount: 4 };
 
 test.each([
-  [{}, /UnverifiedFrom Google$/],
-  [{ state: 'verified', confirmCount: 19 }, /Verified by dinersFrom Google · 19 diners confirmed$/],
+  [{}, /UnverifiedFrom Google\W*Has options$/],
   [
-    { providerSignal: false, confirmCount: 1, rejectCount: 1 },
-    /Unverified1 diner confirmed · 1 diner rejected$/,
+    { state: 'verified', confirmCount: 19, lastConfirmedAt: '2027-01-11T00:00:00Z' },
+    /Verified by dinersGoogle and 19 diners · confirmed 3 days ago/,
   ],
+  [
+    { providerSignal: false, confirmCount: 1, rejectCount: 1, isMixed: true },
+    /UnverifiedFrom 1 diner · 1 rejected.*Mixed reports$/,
+  ],
+  [{ confirmCount: 2, lastConfirmedAt: '2026-01-13T00:00:00Z' }, /Over a year old$/],
+  [{ confirmCount: 2, lastConfirmedAt: '2026-01-14T00:00:00Z' }, /Has options$/],
+  [{ confirmCount: 1, lastConfirmedAt: '2027-01-13T00:00:00Z' }, /confirmed yesterday/],
+  [{ confirmCount: 1, lastConfirmedAt: '2027-01-15T00:00:00Z' }, /confirmed today/],
+  [{ isDedicated: true }, /From Google\W*Dedicated: the whole menu$/],
   [DISPUTED, /DisputedFrom Google · 4 diners rejected$/],
-])('a tag with %j shows its state and sources', async (overrides, expectedText) => {
+])('a tag with %j shows its state and evidence', async (overrides, expectedText) => {
   await renderDetail({ dietTags: [buildTag('halal', overrides)] });
   expect(screen.getByTestId('detail-diet-tag')).toHaveTextContent(expectedText);
 });
@@ -57,4 +65,33 @@ test('a place without tags says so, and keeps the disclaimer', async () => {
 
   expect(screen.getByText(/Neither Google nor diners/)).toBeOnTheScreen();
   expect(screen.getByText(/guidance, not certification/)).toBeOnTheScreen();
+});
+
+describe('a place with many tags', () => {
+  const getListedDiets = () =>
+    screen.getAllByTestId('detail-diet-name').map((element) => element.props.children);
+
+  beforeEach(() => {
+    const dietTags = [
+      buildTag('halal', DISPUTED),
+      ...['vegan', 'vegetarian', 'pescatarian', 'dairy_free'].map((diet) => buildTag(diet)),
+    ];
+    return renderDetail({ dietTags }, { diets: ['dairy_free'] });
+  });
+
+  test("shows only the user's diets and the warnings", () => {
+    expect(getListedDiets()).toEqual(['Dairy-free', 'Halal']);
+  });
+
+  test('shows the rest on request', async () => {
+    await pressControl(/Show 3 more diets/);
+    expect(getListedDiets().slice(2)).toEqual(['Vegan', 'Vegetarian', 'Pescatarian']);
+  });
+});
+
+test("the diners' rating is shown apart from Google's", async () => {
+  await renderDetail({ dinerRating: 4.26, dinerRatingCount: 23 });
+
+  expect(screen.getByLabelText('Rated 4.3 by 23 Sumac diners')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Rated 4.7 on Google by 812 people')).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { Attributions } from '@/lib/components/detail/Attributions';
 import { ContactButtons } from '@/lib/components/detail/ContactButtons';
+import { ContributeSection } from '@/lib/components/detail/ContributeSection';
 import {
   ClosureBanner,
   DietMismatchBanner,
@@ -45,7 +46,7 @@ function PlaceDetailContent({ placeId }: { placeId: string }) {
       <OfflineBanner hasDetail={detail !== undefined} />
       {status === 'error' && <PartialErrorBanner onRetry={retry} />}
       {isOperational && <VisitFacts place={place} />}
-      <DietSection place={place} />
+      <DietSection place={place} dinerPhotos={detail?.dinerPhotos ?? []} />
       {status === 'loading' && <SectionsSkeleton />}
       {detail && (
         <>
@@ -54,6 +55,7 @@ function PlaceDetailContent({ placeId }: { placeId: string }) {
           <ReviewSection detail={detail} />
           {isOperational && <HoursSection detail={detail} />}
           <LocationSection detail={detail} />
+          <ContributeSection placeId={placeId} />
         </>
       )}
       <Attributions attributions={detail?.attributions} />

@@ -1,5 +1,6 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 
+import { PhotoCredits } from '@/lib/components/photos/PhotoCredits';
 import { PhotoViewer } from '@/lib/components/photos/PhotoViewer';
 import { usePlaceDetail } from '@/lib/hooks/usePlaceDetail';
 import { getPlacePath } from '@/lib/utils/navigation';
@@ -15,6 +16,7 @@ export default function PhotosScreen() {
       photos={detail.photos}
       lockedCount={detail.lockedPhotoCount}
       initialIndex={Number(index)}
+      renderCaption={(photo) => <PhotoCredits photo={photo} />}
     />
   );
 }

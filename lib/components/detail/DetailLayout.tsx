@@ -3,6 +3,7 @@ import { type NativeScrollEvent, type NativeSyntheticEvent, ScrollView, View } f
 
 import type { Place, PlaceDetail } from '@/lib/api/schema';
 import { PhotoCarousel } from '@/lib/components/photos/PhotoCarousel';
+import { useWatchedPlaces } from '@/lib/stores/watchedPlacesStore';
 
 import { DetailActionBar } from './DetailActionBar';
 import { DetailBody } from './DetailBody';
@@ -22,6 +23,7 @@ interface DetailLayoutProps {
 export function DetailLayout({ place, detail, children }: DetailLayoutProps) {
   const { photoHeight, headerHeight, bodyTop } = useDetailDimensions();
   const [headerAppearance, setHeaderAppearance] = useState<HeaderAppearance>('transparent');
+  useWatchedPlaces([place]);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     const coveredBodyHeight = nativeEvent.contentOffset.y + headerHeight - bodyTop;

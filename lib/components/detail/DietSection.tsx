@@ -1,15 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Place } from '@/lib/api/schema';
+import type { DinerPhoto, Place } from '@/lib/api/schema';
+import { DinerPhotoStrip } from '@/lib/components/dinerPhotos/DinerPhotoStrip';
 import { DietDisclaimer } from '@/lib/components/place/DietDisclaimer';
-import { ListCard, NoteCard, Section } from '@/lib/components/ui';
+import { NoteCard, Section } from '@/lib/components/ui';
+import { QueuedVisitNote } from '@/lib/components/visit/QueuedVisitNote';
 import { useUserDiets } from '@/lib/hooks/useUserDiets';
 import { listDisplayedTags } from '@/lib/utils/dietTags';
 
-import { DietTagRow } from './DietTagRow';
+import { DietTagList } from './DietTagList';
 
-export function DietSection({ place }: { place: Place }) {
+interface DietSectionProps {
+  place: Place;
+  dinerPhotos: DinerPhoto[];
+}
+
+export function DietSection({ place, dinerPhotos }: DietSectionProps) {
   const { t } = useTranslation();
   const userDiets = useUserDiets();
   const tags = listDisplayedTags(place.dietTags, userDiets);
@@ -20,13 +27,11 @@ export function DietSection({ place }: { place: Place }) {
         {tags.length === 0 ? (
           <NoteCard icon="tag-outline" message={t('detail.diets.empty')} />
         ) : (
-          <ListCard>
-            {tags.map((tag) => (
-              <DietTagRow key={tag.diet} tag={tag} />
-            ))}
-          </ListCard>
+          <DietTagList tags={tags} userDiets={userDiets} />
         )}
+        <QueuedVisitNote placeId={place.placeId} />
         <DietDisclaimer />
+        {dinerPhotos.length > 0 && <DinerPhotoStrip placeId={place.placeId} photos={dinerPhotos} />}
       </View>
     </Section>
   );

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Place } from '@/lib/api/schema';
+import { DinerRating } from '@/lib/components/place/DinerRating';
 import { GoogleRating } from '@/lib/components/place/GoogleRating';
 import { Icon, Text } from '@/lib/components/ui';
 import { joinFacts } from '@/lib/utils/text';
@@ -28,6 +29,7 @@ export function PlaceHeading({ place, priceLevel }: PlaceHeadingProps) {
       </Text>
       <View className="mt-2 flex-row flex-wrap items-center gap-x-4 gap-y-1">
         <GoogleRating place={place} countFormat="long" />
+        <DinerRating place={place} />
         {priceKey && (
           <View className="flex-row items-center gap-1.5">
             <Icon name="cash-multiple" size={16} color="muted" />

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { FindChip } from '@/lib/components/find/FindChip';
 import { Chip, ChipRow } from '@/lib/components/ui';
 import { usePreferencesStore } from '@/lib/stores/preferencesStore';
 import { CUISINE_STYLES } from '@/lib/theme/cuisineStyles';
@@ -11,6 +12,7 @@ export function FilterChips({ disabled }: { disabled: boolean }) {
 
   return (
     <ChipRow>
+      <FindChip disabled={disabled} />
       <Chip
         variant="outlined"
         label={cuisine ? t(`cuisines.${cuisine}`) : t('explore.cuisine.all')}

@@ -1,25 +1,30 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { Photo } from '@/lib/api/schema';
 import { Button, IconButton, LightStatusBar } from '@/lib/components/ui';
 import { goBack, openPaywall } from '@/lib/utils/navigation';
 
-import { PhotoCredits } from './PhotoCredits';
 import { PhotoPager } from './PhotoPager';
 import { getPhotoPages, usePhotoIndex } from './photoPages';
 import { PhotoStepper } from './PhotoStepper';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
-interface PhotoViewerProps {
+interface PhotoViewerProps<Photo> {
   photos: Photo[];
-  lockedCount: number;
+  lockedCount?: number;
   initialIndex: number;
+  renderCaption: (photo: Photo) => ReactNode;
 }
 
-/** Uncropped photos on black, in both themes, with their credits. */
-export function PhotoViewer({ photos, lockedCount, initialIndex }: PhotoViewerProps) {
+/** Uncropped photos on black, in both themes, with their captions. */
+export function PhotoViewer<Photo extends { url: string }>({
+  photos,
+  lockedCount = 0,
+  initialIndex,
+  renderCaption,
+}: PhotoViewerProps<Photo>) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -60,7 +65,7 @@ export function PhotoViewer({ photos, lockedCount, initialIndex }: PhotoViewerPr
         style={{ paddingBottom: insets.bottom }}
       >
         {photo ? (
-          <PhotoCredits photo={photo} />
+          renderCaption(photo)
         ) : (
           <Button label={t('photos.unlock')} className="mx-gutter my-3" onPress={openPaywall} />
         )}

@@ -23,11 +23,14 @@ interface CompactPlaceCardProps extends RowProps {
   place: Place | NearbyPlace;
   /** An icon button for the corner below the heart. */
   action?: ReactNode;
+  /** Spans the card's bottom edge, and is spoken with the card. */
+  footer?: ReactNode;
 }
 
 export const CompactPlaceCard = memo(function CompactPlaceCard({
   place,
   action,
+  footer,
   ...rowProps
 }: CompactPlaceCardProps) {
   const { t } = useTranslation();
@@ -73,6 +76,7 @@ export const CompactPlaceCard = memo(function CompactPlaceCard({
           </View>
         </View>
       </View>
+      {footer}
     </PlaceCardFrame>
   );
 });

@@ -47,8 +47,12 @@ export function DietBadges({ tags, isCompact = false }: DietBadgesProps) {
 
 function DietBadge({ tag }: { tag: DietTag }) {
   const { t } = useTranslation();
-  const label = t(`diets.${tag.diet}`);
-  if (tag.state !== 'verified') return <Badge label={label} icon={DIET_ICONS[tag.diet]} />;
+  const dietName = t(`diets.${tag.diet}`);
+  const label = tag.isDedicated ? t('place.dedicatedTag', { diet: dietName }) : dietName;
+  if (tag.state !== 'verified') {
+    const tone = tag.isDedicated ? 'accent' : 'neutral';
+    return <Badge label={label} icon={DIET_ICONS[tag.diet]} tone={tone} />;
+  }
 
   return (
     <Badge

@@ -3,6 +3,7 @@ import { type AccessibilityProps, View } from 'react-native';
 
 import type { Place } from '@/lib/api/schema';
 import { Card, Touchable } from '@/lib/components/ui';
+import { useWatchedPlaces } from '@/lib/stores/watchedPlacesStore';
 import { openPlace } from '@/lib/utils/navigation';
 
 export type AccessibilityActionProps = Pick<
@@ -35,6 +36,8 @@ export function PlaceCardFrame({
   isPressIgnored,
   ...actionProps
 }: PlaceCardFrameProps) {
+  useWatchedPlaces([place]);
+
   return (
     <View testID={testID}>
       <Touchable onPress={() => !isPressIgnored && openPlace(place.placeId)} {...actionProps}>

@@ -7,10 +7,16 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const TONE_CLASSES = { positive: 'bg-positive', negative: 'bg-negative' };
+
 interface Segment<Value> {
   value: Value;
   label: string;
+  /** Replaces `label` for screen readers, where a screen repeats the control. */
+  spokenLabel?: string;
   icon?: IconName;
+  /** Colours the segment while it is selected. */
+  tone?: keyof typeof TONE_CLASSES;
 }
 
 interface SegmentedControlProps<Value> {
@@ -20,6 +26,8 @@ interface SegmentedControlProps<Value> {
   value: Value;
   /** Leaves the segments' labels to screen readers. */
   isIconOnly?: boolean;
+  /** Moves segments to another line, where large text would otherwise break their words. */
+  canWrap?: boolean;
   onChange: (value: Value) => void;
 }
 
@@ -28,18 +36,25 @@ export function SegmentedControl<Value extends string>({
   segments,
   value,
   isIconOnly = false,
+  canWrap = false,
   onChange,
 }: SegmentedControlProps<Value>) {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row rounded-xl bg-raised px-[3px]">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={clsx('flex-row rounded-xl bg-raised px-[3px]', canWrap && 'flex-wrap')}
+    >
       {segments.map((segment) => {
         const isSelected = segment.value === value;
-        const color = isSelected ? 'foreground' : 'muted';
+        const selectedClass = segment.tone ? TONE_CLASSES[segment.tone] : 'bg-selected';
+        const selectedColor = segment.tone ? 'white' : 'foreground';
+        const color = isSelected ? selectedColor : 'muted';
         return (
           <Touchable
             key={segment.value}
             role="radio"
-            aria-label={segment.label}
+            aria-label={segment.spokenLabel ?? segment.label}
             aria-checked={isSelected}
             className="min-h-11 min-w-11 shrink grow py-[3px]"
             onPress={() => onChange(segment.value)}
@@ -47,7 +62,7 @@ export function SegmentedControl<Value extends string>({
             <View
               className={clsx(
                 'grow flex-row items-center justify-center gap-1.5 rounded-[9px] px-2.5 py-1',
-                isSelected ? 'bg-selected' : 'bg-raised',
+                isSelected ? selectedClass : 'bg-raised',
               )}
             >
               {segment.icon && (

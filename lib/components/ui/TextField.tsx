@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
-import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import type { IconName } from '@/lib/theme/icons';
 import { useColors } from '@/lib/theme/useColors';
 
+import { FieldError } from './FieldError';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { MAX_FONT_SCALE, Text } from './Text';
@@ -24,7 +24,6 @@ export function TextField({ label, icon, error, ...props }: TextFieldProps) {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const validBorder = isFocused ? 'border-accent' : 'border-outline';
-  useAnnouncement(error);
 
   return (
     <View className="gap-1.5">
@@ -45,10 +44,14 @@ export function TextField({ label, icon, error, ...props }: TextFieldProps) {
           cursorColor={colors.accent}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          className="min-h-[50px] min-w-0 flex-1 py-3 font-regular text-[16px] text-foreground"
+          textAlignVertical={props.multiline ? 'top' : 'center'}
+          className={clsx(
+            'min-w-0 flex-1 py-3 font-regular text-[16px] text-foreground',
+            props.multiline ? 'max-h-40 min-h-24' : 'min-h-[50px]',
+          )}
           {...props}
         />
-        {props.value !== '' && (
+        {props.value !== '' && !props.multiline && (
           <IconButton
             icon="close-circle"
             color="muted"
@@ -58,11 +61,7 @@ export function TextField({ label, icon, error, ...props }: TextFieldProps) {
           />
         )}
       </View>
-      {error ? (
-        <Text variant="small" color="danger">
-          {error}
-        </Text>
-      ) : null}
+      {error ? <FieldError message={error} /> : null}
     </View>
   );
 }

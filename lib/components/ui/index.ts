@@ -8,6 +8,7 @@ export { ChipRow } from './ChipRow';
 export { Dialog } from './Dialog';
 export { EmptyState } from './EmptyState';
 export { ExternalLink } from './ExternalLink';
+export { FieldError } from './FieldError';
 export { GlowBackground } from './GlowBackground';
 export { GradientTile } from './GradientTile';
 export { Icon } from './Icon';

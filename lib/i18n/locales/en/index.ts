@@ -4,9 +4,12 @@ import common from './common.json';
 import cuisines from './cuisines.json';
 import detail from './detail.json';
 import diets from './diets.json';
+import dinerPhotos from './dinerPhotos.json';
 import directions from './directions.json';
 import explore from './explore.json';
 import favorites from './favorites.json';
+import find from './find.json';
+import forms from './forms.json';
 import links from './links.json';
 import location from './location.json';
 import map from './map.json';
@@ -16,6 +19,8 @@ import photos from './photos.json';
 import place from './place.json';
 import premium from './premium.json';
 import profile from './profile.json';
+import report from './report.json';
+import visit from './visit.json';
 
 export const en = {
   account,
@@ -24,9 +29,12 @@ export const en = {
   cuisines,
   detail,
   diets,
+  dinerPhotos,
   directions,
   explore,
   favorites,
+  find,
+  forms,
   links,
   location,
   map,
@@ -36,4 +44,6 @@ export const en = {
   place,
   premium,
   profile,
+  report,
+  visit,
 };

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, View } from 'react-native';
+
+import { LocationFallback } from '@/lib/components/explore/LocationFallback';
+import { NameResults, NameResultsSkeleton } from '@/lib/components/find/NameResults';
+import { EmptyState, NavigationBar, Screen, TextField } from '@/lib/components/ui';
+import { useSearchCenter } from '@/lib/hooks/useSearchCenter';
+import { useTextQuery } from '@/lib/hooks/useTextQuery';
+
+export default function FindScreen() {
+  const { t } = useTranslation();
+  const { query, isSettled, fieldProps } = useTextQuery();
+  const { area, center, failure } = useSearchCenter();
+
+  function renderContent() {
+    if (!center && failure) return <LocationFallback failure={failure} />;
+    if (query === null) {
+      return (
+        <EmptyState
+          icon="store-search-outline"
+          title={t('find.intro.title')}
+          message={t('find.intro.message')}
+        />
+      );
+    }
+    if (!center) return <NameResultsSkeleton />;
+    return <NameResults query={query} center={center} isSettled={isSettled} />;
+  }
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <Screen>
+        <NavigationBar title={t('find.title')} />
+        <View className="px-gutter pb-3">
+          <TextField
+            autoFocus
+            autoCorrect={false}
+            returnKeyType="search"
+            icon="magnify"
+            label={t('find.fieldLabel')}
+            placeholder={
+              area.kind === 'city'
+                ? t('find.placeholder.city', { city: area.name })
+                : t(`find.placeholder.${area.kind}`)
+            }
+            {...fieldProps}
+          />
+        </View>
+        {renderContent()}
+      </Screen>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,26 @@
+import { View } from 'react-native';
+
+import { Icon, Text } from '@/lib/components/ui';
+
+interface RatingSummaryProps {
+  rating: string;
+  caption?: string;
+  /** Replaces `rating` and `caption` for screen readers. */
+  spokenLabel: string;
+}
+
+export function RatingSummary({ rating, caption, spokenLabel }: RatingSummaryProps) {
+  return (
+    <View className="max-w-full flex-row items-center gap-1">
+      <Icon name="star" size={16} color="star" />
+      <Text variant="smallStrong" aria-label={spokenLabel}>
+        {rating}
+      </Text>
+      {caption ? (
+        <Text aria-hidden variant="small" color="muted" className="shrink">
+          {caption}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
