@@ -36,14 +36,16 @@ function PaywallContent() {
   const checkout = useCheckout();
   const { deferredAction } = checkout;
 
+  // First, because signing in can bring back a stored entitlement before the action has resumed.
+  if (deferredAction) {
+    return (
+      <SignInView
+        plan={deferredAction.type === 'purchase' ? planSelection.selectedPlan : undefined}
+        onSignedIn={() => checkout.startAction(deferredAction)}
+        onCancel={checkout.cancelDeferredAction}
+      />
+    );
+  }
   if (premium) return <PremiumView premium={premium} outcome={checkout.outcome} />;
-  if (!deferredAction) return <OfferView planSelection={planSelection} checkout={checkout} />;
-
-  return (
-    <SignInView
-      plan={deferredAction.type === 'purchase' ? planSelection.selectedPlan : undefined}
-      onSignedIn={() => checkout.startAction(deferredAction)}
-      onCancel={checkout.cancelDeferredAction}
-    />
-  );
+  return <OfferView planSelection={planSelection} checkout={checkout} />;
 }

@@ -7,7 +7,9 @@ import type { Billing, Plan, StorePurchase } from '@/lib/services/billing';
 
 import { showPrompt } from '../prompts/PromptHost';
 
-const STORAGE_KEY = 'dev.sandboxPurchase';
+const PURCHASE_KEY = 'dev.sandboxPurchase';
+/** The screenshot tests set this key to capture the Paywall of a build without a store. */
+const NO_PLANS_KEY = 'dev.sandboxHasNoPlans';
 
 /** The ids are the plan names in the receipts that the dev server's verifier accepts. */
 const PLANS: Plan[] = [
@@ -24,19 +26,19 @@ async function createPurchase({ id, period }: Plan): Promise<SandboxPurchase> {
   const subscriptionId = randomUUID();
   const expiresAt = addMonths(Date.now(), period === 'year' ? 12 : 1).getTime();
   const purchase = { subscriptionId, receipt: `sandbox:${id}:${subscriptionId}`, expiresAt };
-  await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(purchase));
+  await AsyncStorage.setItem(PURCHASE_KEY, JSON.stringify(purchase));
   return purchase;
 }
 
 async function findActivePurchase(): Promise<SandboxPurchase | null> {
-  const json = await AsyncStorage.getItem(STORAGE_KEY);
+  const json = await AsyncStorage.getItem(PURCHASE_KEY);
   const purchase: SandboxPurchase | null = json ? JSON.parse(json) : null;
   return purchase && purchase.expiresAt > Date.now() ? purchase : null;
 }
 
 /** A store that charges nothing, and asks the developer how each request should end. */
 export const sandboxBilling: Billing = {
-  getPlans: async () => PLANS,
+  getPlans: async () => ((await AsyncStorage.getItem(NO_PLANS_KEY)) ? [] : PLANS),
   currentEntitlement: findActivePurchase,
 
   async purchase(planId) {
@@ -72,7 +74,7 @@ export const sandboxBilling: Billing = {
         </>
       ),
     });
-    if (answer === 'erase') await AsyncStorage.removeItem(STORAGE_KEY);
+    if (answer === 'erase') await AsyncStorage.removeItem(PURCHASE_KEY);
     return answer && findActivePurchase();
   },
 };

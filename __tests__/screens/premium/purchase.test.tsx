@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { signOut } from '../../support/account';
 import { advanceTime, pressControl, renderApp } from '../../support/app';
 import { receiptOwners } from '../../support/billingServer';
 import { createDeferred } from '../../support/builders';
@@ -7,6 +8,7 @@ import {
   pressSubscribe,
   renderAndSubscribe,
   renderPaywall,
+  renderPremium,
   stubPurchase,
   stubSubscription,
 } from '../../support/premium';
@@ -55,6 +57,17 @@ test.each([
 
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
   expect(services.billing.purchase).not.toHaveBeenCalled();
+});
+
+test('a purchase carries on after sign-in to an account whose stored Premium is outdated', async () => {
+  await renderPremium();
+  await signOut();
+  receiptOwners.clear();
+  await pressControl(/Upgrade to Premium/);
+  await pressSubscribe();
+  await pressControl('Sign in with Apple');
+
+  expect(await screen.findByText('Welcome to Premium')).toBeOnTheScreen();
 });
 
 describe('restoring', () => {

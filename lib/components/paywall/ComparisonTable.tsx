@@ -60,7 +60,7 @@ function Row({ label, free, premium, ...props }: RowProps) {
       <View className={clsx('justify-center px-3.5 py-1.5', isLargeText ? 'w-full' : 'w-[57%]')}>
         <Text variant="small">{label}</Text>
       </View>
-      <View className="min-h-[34px] flex-[2] justify-center">
+      <View className="min-h-8 flex-[2] justify-center">
         <Text variant="small" color="muted" className="text-center">
           {free}
         </Text>

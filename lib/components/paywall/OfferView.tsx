@@ -35,7 +35,12 @@ export function OfferView({ planSelection, checkout }: OfferViewProps) {
           message={t('paywall.tagline')}
         />
         <ComparisonTable />
-        <PlanPicker planSelection={planSelection} disabled={checkout.runningActionType !== null} />
+        {!checkout.hasPendingReceipt && (
+          <PlanPicker
+            planSelection={planSelection}
+            disabled={checkout.runningActionType !== null}
+          />
+        )}
         {!areLinksPinned && links}
       </ScrollView>
       <View className="gap-2 px-gutter pb-1.5 pt-2">

@@ -22,7 +22,7 @@ export function PlanCard({ plan, savingPercent, isSelected, disabled, onPress }:
       aria-checked={isSelected}
       disabled={disabled}
       className={clsx(
-        'min-h-16 flex-row items-center gap-2.5 rounded-2xl border-2 bg-card px-3.5 py-2',
+        'min-h-[60px] flex-row items-center gap-2.5 rounded-2xl border-2 bg-card px-3.5 py-2',
         isSelected ? 'border-accent' : 'border-border',
       )}
       onPress={onPress}

@@ -22,8 +22,8 @@ export function PlanPicker({ planSelection, disabled }: PlanPickerProps) {
     case 'loading':
       return (
         <Skeleton>
-          <SkeletonBlock className="h-16 rounded-2xl" />
-          <SkeletonBlock className="mt-2.5 h-16 rounded-2xl" />
+          <SkeletonBlock className="h-[60px] rounded-2xl" />
+          <SkeletonBlock className="mt-2.5 h-[60px] rounded-2xl" />
         </Skeleton>
       );
     case 'error':

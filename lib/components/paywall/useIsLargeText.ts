@@ -1,8 +1,10 @@
 import { useWindowDimensions } from 'react-native';
 
-const LARGE_FONT_SCALE = 1.25;
+/** What the Paywall's columns need at the default text size. */
+const MIN_WINDOW_WIDTH = 320;
 
-/** Reports whether text is so large that the Paywall's columns need a line each. */
+/** Reports whether text is so large that the comparison's labels need a line of their own. */
 export function useIsLargeText(): boolean {
-  return useWindowDimensions().fontScale > LARGE_FONT_SCALE;
+  const { width, fontScale } = useWindowDimensions();
+  return width < MIN_WINDOW_WIDTH * fontScale;
 }

@@ -1,15 +1,12 @@
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { Place, PlaceDetail } from '@/lib/api/schema';
 import { PlacePhoto } from '@/lib/components/place/PlacePhoto';
-import { openPaywall, openPhotos } from '@/lib/utils/navigation';
+import { openPhotos } from '@/lib/utils/navigation';
 
 import { PhotoCounter } from './PhotoCounter';
 import { PhotoPager } from './PhotoPager';
-import { getPhotoPages, LOCKED_PAGE, usePhotoIndex } from './photoPages';
-
-const MAX_TAP_DISTANCE = 8;
+import { getPhotoPages, usePhotoIndex } from './photoPages';
 
 interface PhotoCarouselProps {
   place: Place;
@@ -36,26 +33,18 @@ export function PhotoCarousel({ place, detail, height }: PhotoCarouselProps) {
   if (urls.length === 0) return <View style={{ height }}>{renderPhoto(null)}</View>;
 
   const openViewer = () => openPhotos(place.placeId, index);
-  const tapGesture = Gesture.Tap()
-    .enabled(detail !== undefined)
-    .maxDistance(MAX_TAP_DISTANCE)
-    .runOnJS(true)
-    .onStart(pages[index] === LOCKED_PAGE ? openPaywall : openViewer);
 
   return (
     <View>
-      <GestureDetector gesture={tapGesture}>
-        <View collapsable={false}>
-          <PhotoPager
-            urls={urls}
-            lockedCount={lockedCount}
-            index={index}
-            height={height}
-            renderPhoto={renderPhoto}
-            onIndexChange={setIndex}
-          />
-        </View>
-      </GestureDetector>
+      <PhotoPager
+        urls={urls}
+        lockedCount={lockedCount}
+        index={index}
+        height={height}
+        renderPhoto={renderPhoto}
+        onIndexChange={setIndex}
+        onPhotoPress={detail && openViewer}
+      />
       {detail && (
         <PhotoCounter
           position={index + 1}

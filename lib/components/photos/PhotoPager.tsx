@@ -1,15 +1,19 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type AccessibilityActionEvent, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import {
   Carousel,
   type CarouselPanGesture,
   type CarouselRef,
 } from 'react-native-reanimated-carousel';
 
+import { openPaywall } from '@/lib/utils/navigation';
+
 import { LockedPhotos } from './LockedPhotos';
 import { getPhotoPages, LOCKED_PAGE } from './photoPages';
 
+const MAX_TAP_DISTANCE = 8;
 const SWIPE_THRESHOLD = 10;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -26,6 +30,7 @@ interface PhotoPagerProps {
   height: number;
   renderPhoto: (url: string) => ReactElement;
   onIndexChange: (index: number) => void;
+  onPhotoPress?: () => void;
 }
 
 /** Pages through photos at the window's width. Screen readers adjust it like a slider. */
@@ -36,6 +41,7 @@ export function PhotoPager({
   height,
   renderPhoto,
   onIndexChange,
+  onPhotoPress,
 }: PhotoPagerProps) {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
@@ -43,10 +49,10 @@ export function PhotoPager({
   // The provider bills each photo, so neighbours load only once the user starts paging.
   const [hasPaged, setHasPaged] = useState(false);
   const pages = getPhotoPages(urls, lockedCount);
-  const spokenPage =
-    pages[index] === LOCKED_PAGE
-      ? t('photos.lockedPage', { count: lockedCount })
-      : t('photos.position', { position: index + 1, photoCount: urls.length });
+  const isLockedPage = pages[index] === LOCKED_PAGE;
+  const spokenPage = isLockedPage
+    ? t('photos.lockedPage', { count: lockedCount })
+    : t('photos.position', { position: index + 1, photoCount: urls.length });
 
   useEffect(() => {
     const carousel = carouselRef.current;
@@ -58,30 +64,40 @@ export function PhotoPager({
     if (nextIndex in pages) onIndexChange(nextIndex);
   }
 
+  const handleTap = isLockedPage ? openPaywall : onPhotoPress;
+  const tapGesture = Gesture.Tap()
+    .enabled(handleTap !== undefined)
+    .maxDistance(MAX_TAP_DISTANCE)
+    .runOnJS(true)
+    .onStart(() => handleTap?.());
+
   return (
-    <View
-      accessible
-      // `role="slider"` does not set the adjustable trait on iOS.
-      accessibilityRole="adjustable"
-      aria-label={t('photos.title')}
-      aria-valuetext={spokenPage}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={handleAccessibilityAction}
-    >
-      <Carousel
-        ref={carouselRef}
-        data={pages}
-        defaultIndex={index}
-        renderWindowSize={hasPaged ? 2 : 1}
-        overscrollEnabled={false}
-        style={{ width, height }}
-        renderItem={({ item }) =>
-          item === LOCKED_PAGE ? <LockedPhotos count={lockedCount} /> : renderPhoto(item)
-        }
-        onConfigurePanGesture={configurePanGesture}
-        onScrollStart={() => setHasPaged(true)}
-        onSnapToItem={onIndexChange}
-      />
-    </View>
+    <GestureDetector gesture={tapGesture}>
+      <View
+        accessible
+        collapsable={false}
+        // `role="slider"` does not set the adjustable trait on iOS.
+        accessibilityRole="adjustable"
+        aria-label={t('photos.title')}
+        aria-valuetext={spokenPage}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={handleAccessibilityAction}
+      >
+        <Carousel
+          ref={carouselRef}
+          data={pages}
+          defaultIndex={index}
+          renderWindowSize={hasPaged ? 2 : 1}
+          overscrollEnabled={false}
+          style={{ width, height }}
+          renderItem={({ item }) =>
+            item === LOCKED_PAGE ? <LockedPhotos count={lockedCount} /> : renderPhoto(item)
+          }
+          onConfigurePanGesture={configurePanGesture}
+          onScrollStart={() => setHasPaged(true)}
+          onSnapToItem={onIndexChange}
+        />
+      </View>
+    </GestureDetector>
   );
 }

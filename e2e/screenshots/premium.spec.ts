@@ -1,0 +1,93 @@
+import { pickAccount } from '../flows/account';
+import { getControl, pressControl } from '../flows/controls';
+import { swipeToNextPhoto } from '../flows/detail';
+import { openExplore, readAllCards } from '../flows/explore';
+import { failRequests, setOnline, stallRequests } from '../flows/network';
+import { completeOnboarding } from '../flows/onboarding';
+import { openPaywall, openPlaceWithLockedContent, startPurchase } from '../flows/premium';
+import { captureScreen } from '../support/capture';
+import { expect, test } from '../support/test';
+
+test.describe('Paywall', () => {
+  test.beforeEach(async ({ page }) => {
+    await completeOnboarding(page);
+    await openPaywall(page);
+  });
+
+  test('offer, sign-in, failure and offline', async ({ page }) => {
+    await captureScreen(page, 'paywall', 'Save 44%');
+    await pressControl(page, /^Subscribe for/);
+    await captureScreen(page, 'paywall-sign-in', 'Sign in to continue');
+    await pressControl(page, 'Sign in with Apple');
+    await pickAccount(page);
+    await expect(page.getByText('Sandbox purchase')).toBeVisible();
+    await pressControl(page, 'Simulate a failure');
+    await captureScreen(page, 'paywall-failed', "didn't go through");
+    await setOnline(page, false);
+    await captureScreen(page, 'paywall-offline', 'Reconnect to subscribe');
+    await setOnline(page, true);
+    await stallRequests(page, '/me/entitlement');
+    await pressControl(page, /^Subscribe for/);
+    await captureScreen(page, 'paywall-purchasing', 'Completing your purchase');
+  });
+
+  test('no plans', async ({ page }) => {
+    await page.evaluate(() => localStorage.setItem('dev.sandboxHasNoPlans', 'true'));
+    await page.goto('/paywall');
+    await captureScreen(page, 'paywall-no-plans', "isn't on sale");
+  });
+
+  test('pending receipt, success and Profile', async ({ page }) => {
+    await failRequests(page, '/me/purchases');
+    await startPurchase(page);
+    await pressControl(page, 'Confirm purchase');
+    await captureScreen(page, 'paywall-pending', 'Your purchase is safe');
+    await page.unrouteAll();
+    await pressControl(page, 'Activate Premium');
+    await captureScreen(page, 'paywall-success', 'Welcome to Premium');
+    await pressControl(page, 'Continue');
+    await captureScreen(page, 'profile-premium', 'Active until');
+    await pressControl(page, 'Delete account');
+    await captureScreen(page, 'profile-premium-deletion', 'Billing continues');
+  });
+});
+
+test('locked photos and reviews', async ({ page }) => {
+  await openPlaceWithLockedContent(page);
+  await pressControl(page, 'View photos');
+  await pressControl(page, 'Next photo');
+  await pressControl(page, 'Next photo');
+  const lockedPage = getControl(page, 'Photos', 'slider')
+    .getByText(/with Premium/)
+    .locator('..');
+  await expect(lockedPage).toBeInViewport({ ratio: 1 });
+  await captureScreen(page, 'photos-locked', 'Unlock photos');
+  await pressControl(page, 'Close');
+  await swipeToNextPhoto(page);
+  await expect(page.getByText('2 / 2')).toBeVisible();
+  await swipeToNextPhoto(page);
+  await expect(lockedPage).toBeInViewport({ ratio: 1 });
+  await captureScreen(page, 'detail-locked-photos', 'Unlock photos');
+  await page.getByText(/more reviews? with/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'detail-locked-reviews', /more reviews? with/);
+});
+
+test('the end of a full list', async ({ page }) => {
+  // The end of the list in the smallest viewport is also its end in the larger one.
+  await page.setViewportSize({ width: 320, height: 500 });
+  await openExplore(page);
+  await readAllCards(page);
+  await page.getByTestId('explore-list').evaluate((list) => (list.scrollTop = list.scrollHeight));
+  await captureScreen(page, 'explore-full-list', 'Those are the nearest');
+});
+
+test('daily limit', async ({ page }) => {
+  await page.clock.setSystemTime('2027-01-14T19:20:00+01:00');
+  const { places } = await openExplore(page);
+  await page.evaluate(() => {
+    const state = { date: '2027-01-14', placeIds: [], detailOpens: 100 };
+    localStorage.setItem('sumac.detailOpens', JSON.stringify({ state, version: 1 }));
+  });
+  await page.goto(`/p/${places[0].placeId}`);
+  await captureScreen(page, 'daily-limit', 'Resets at midnight');
+});
