@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { DinerPhoto, Place } from '@/lib/api/schema';
 import { DinerPhotoStrip } from '@/lib/components/dinerPhotos/DinerPhotoStrip';
+import { DiningCardButton } from '@/lib/components/diningCard/entryPoints';
 import { DietDisclaimer } from '@/lib/components/place/DietDisclaimer';
 import { NoteCard, Section } from '@/lib/components/ui';
 import { QueuedVisitNote } from '@/lib/components/visit/QueuedVisitNote';
@@ -22,7 +23,10 @@ export function DietSection({ place, dinerPhotos }: DietSectionProps) {
   const tags = listDisplayedTags(place.dietTags, userDiets);
 
   return (
-    <Section title={t('detail.diets.title')}>
+    <Section
+      title={t('detail.diets.title')}
+      action={<DiningCardButton countryCode={place.countryCode} />}
+    >
       <View className="gap-2.5">
         {tags.length === 0 ? (
           <NoteCard icon="tag-outline" message={t('detail.diets.empty')} />

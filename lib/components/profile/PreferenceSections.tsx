@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { unitsValues } from '@/lib/api/schema';
+import { DiningCardRow } from '@/lib/components/diningCard/entryPoints';
 import { Icon, IconTile, ListCard, ListRow, Section, SegmentedControl } from '@/lib/components/ui';
 import { formatDietList } from '@/lib/i18n/format';
 import { updatePreferences, usePreferencesStore } from '@/lib/stores/preferencesStore';
@@ -21,6 +22,7 @@ export function DietSection() {
           trailing={<Icon name="pencil-outline" color="muted" />}
           onPress={() => router.navigate('/diets')}
         />
+        <DiningCardRow />
       </ListCard>
     </Section>
   );

@@ -24,6 +24,8 @@ interface SegmentedControlProps<Value> {
   label: string;
   segments: Segment<Value>[];
   value: Value;
+  /** Reduces the padding, so that many segments fit a narrow phone. */
+  isDense?: boolean;
   /** Leaves the segments' labels to screen readers. */
   isIconOnly?: boolean;
   /** Moves segments to another line, where large text would otherwise break their words. */
@@ -35,6 +37,7 @@ export function SegmentedControl<Value extends string>({
   label,
   segments,
   value,
+  isDense = false,
   isIconOnly = false,
   canWrap = false,
   onChange,
@@ -61,7 +64,8 @@ export function SegmentedControl<Value extends string>({
           >
             <View
               className={clsx(
-                'grow flex-row items-center justify-center gap-1.5 rounded-[9px] px-2.5 py-1',
+                'grow flex-row items-center justify-center gap-1.5 rounded-[9px] py-1',
+                isDense ? 'px-1' : 'px-2.5',
                 isSelected ? selectedClass : 'bg-raised',
               )}
             >

@@ -5,6 +5,7 @@ import cuisines from './cuisines.json';
 import detail from './detail.json';
 import diets from './diets.json';
 import dinerPhotos from './dinerPhotos.json';
+import diningCard from './diningCard.json';
 import directions from './directions.json';
 import explore from './explore.json';
 import favorites from './favorites.json';
@@ -30,6 +31,7 @@ export const en = {
   detail,
   diets,
   dinerPhotos,
+  diningCard,
   directions,
   explore,
   favorites,

@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Icon, IconTile, ListRow } from '@/lib/components/ui';
+
+export function DiningCardButton({ countryCode }: { countryCode: string }) {
+  const { t } = useTranslation();
+
+  return (
+    <Button
+      variant="text"
+      size="medium"
+      label={t('diningCard.open')}
+      onPress={() => router.navigate({ pathname: '/dining-card', params: { countryCode } })}
+    />
+  );
+}
+
+export function DiningCardRow() {
+  const { t } = useTranslation();
+
+  return (
+    <ListRow
+      title={t('diningCard.title')}
+      subtitle={t('diningCard.hint')}
+      leading={<IconTile icon="card-text-outline" />}
+      trailing={<Icon name="chevron-right" color="muted" />}
+      onPress={() => router.navigate('/dining-card')}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+import diningCard from './diningCard.json';
+
+export const tr = { diningCard };
