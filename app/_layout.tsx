@@ -45,6 +45,7 @@ function RootStack() {
         <Stack.Screen name="cuisine" options={SHEET_ROUTE_OPTIONS} />
         <Stack.Screen name="diets" options={SHEET_ROUTE_OPTIONS} />
         <Stack.Screen name="trip-label" options={SHEET_ROUTE_OPTIONS} />
+        <Stack.Screen name="trip-rename" options={SHEET_ROUTE_OPTIONS} />
         <Stack.Screen name="p/[placeId]/index" options={CAROUSEL_ROUTE_OPTIONS} />
         <Stack.Screen name="p/[placeId]/photos" options={VIEWER_ROUTE_OPTIONS} />
         <Stack.Screen name="p/[placeId]/diner-photos" options={VIEWER_ROUTE_OPTIONS} />

@@ -41,6 +41,7 @@ beforeEach(() => {
     links: {
       openUrl: jest.fn().mockResolvedValue(undefined),
       shareLink: jest.fn().mockResolvedValue(undefined),
+      shareText: jest.fn().mockResolvedValue(undefined),
     },
     location: {
       hasPermission: jest.fn().mockResolvedValue(true),

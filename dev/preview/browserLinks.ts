@@ -10,4 +10,10 @@ export const browserLinks: LinkService = {
       message: url,
       action: { label: 'Copy link', onPress: () => void navigator.clipboard.writeText(url) },
     }),
+
+  shareText: async ({ title, message }) =>
+    showToast({
+      message: title,
+      action: { label: 'Copy text', onPress: () => void navigator.clipboard.writeText(message) },
+    }),
 };

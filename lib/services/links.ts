@@ -6,6 +6,8 @@ export interface LinkService {
   openUrl(url: string): Promise<unknown>;
   /** Shows the system share sheet. Also resolves when the user dismisses it. */
   shareLink(link: { title: string; url: string }): Promise<unknown>;
+  /** Like `shareLink`, for plain text. */
+  shareText(text: { title: string; message: string }): Promise<unknown>;
 }
 
 export const deviceLinks: LinkService = {
@@ -14,4 +16,6 @@ export const deviceLinks: LinkService = {
   // Android shares only `message`.
   shareLink: ({ title, url }) =>
     Share.share(Platform.OS === 'ios' ? { url } : { title, message: url }, { subject: title }),
+
+  shareText: ({ title, message }) => Share.share({ title, message }, { subject: title }),
 };

@@ -11,7 +11,7 @@ import {
 import { getNextTimestamp } from '@/lib/utils/timestamps';
 
 import { createPersistedStore } from './createPersistedStore';
-import { enqueueChange, enqueueEdit, getActivePayloads } from './queueStore';
+import { enqueueChange, enqueueEdits, getActivePayloads } from './queueStore';
 
 /** The server's last list with the queued changes applied. */
 export const useFavoritesStore = createPersistedStore<{ versions: VersionsByPlaceId }>(
@@ -64,15 +64,30 @@ export function addFavorite(placeId: string): void {
   applyQueuedFavorites();
 }
 
+function updateFavorites(favorites: Favorite[]): void {
+  enqueueEdits(
+    favorites.map((favorite) => ({
+      kind: 'favorite',
+      key: getQueueKey(favorite.placeId),
+      payload: { ...favorite, updatedAt: stampEdit(favorite.placeId) },
+    })),
+  );
+  applyQueuedFavorites();
+}
+
 /** Stores a new version of `favorite`, which also restores one that was removed. */
 export function updateFavorite(favorite: Favorite): void {
-  const payload = { ...favorite, updatedAt: stampEdit(favorite.placeId) };
-  enqueueEdit({ kind: 'favorite', key: getQueueKey(favorite.placeId), payload });
-  applyQueuedFavorites();
+  updateFavorites([favorite]);
+}
+
+/** Moves those of `placeIds` that are favorites to the trip `tripLabel`, as one batch. */
+export function setTripLabel(placeIds: string[], tripLabel: string | null): void {
+  const favorites = placeIds.flatMap((placeId) => findFavorite(placeId) ?? []);
+  updateFavorites(favorites.map((favorite) => ({ ...favorite, tripLabel })));
 }
 
 export function removeFavorite(placeId: string): void {
   const payload = { placeId, updatedAt: stampEdit(placeId) };
-  enqueueEdit({ kind: 'favoriteRemoval', key: getQueueKey(placeId), payload });
+  enqueueEdits([{ kind: 'favoriteRemoval', key: getQueueKey(placeId), payload }]);
   applyQueuedFavorites();
 }

@@ -36,12 +36,16 @@ export const useQueueStore = createPersistedStore<{ entries: QueueEntry[] }>(
   { entries: [] },
 );
 
-function appendEntry(change: Change, userId: string | null): void {
+type NewEntry = Omit<QueueEntry, 'id'>;
+
+function appendEntries(newEntries: NewEntry[]): void {
+  const getUserKey = ({ userId, key }: NewEntry) => `${userId}:${key}`;
+  const replacedKeys = new Set(newEntries.map(getUserKey));
   useQueueStore.setState(({ entries }) => ({
     entries: [
-      ...entries.filter((entry) => entry.key !== change.key || entry.userId !== userId),
+      ...entries.filter((entry) => !replacedKeys.has(getUserKey(entry))),
       // The new id keeps the response to a replaced entry from removing this one.
-      { ...change, id: randomUUID(), userId },
+      ...newEntries.map((entry) => ({ ...entry, id: randomUUID() })),
     ],
   }));
 }
@@ -49,16 +53,22 @@ function appendEntry(change: Change, userId: string | null): void {
 /** Queues `change` for the current account, or while signed out for the next one. */
 export function enqueueChange<Kind extends EntryKind>(change: Change<Kind>): void {
   const { user, status } = useAccountStore.getState();
-  appendEntry(change, user && status !== 'signedOut' ? user.id : null);
+  appendEntries([{ ...change, userId: user && status !== 'signedOut' ? user.id : null }]);
 }
 
-/** Queues `change` to an existing item for the account that the item came from. */
-export function enqueueEdit<Kind extends EntryKind>(change: Change<Kind>): void {
+/** Queues `changes` to existing items in one write, each for the account that its item came from. */
+export function enqueueEdits<Kind extends EntryKind>(changes: Change<Kind>[]): void {
   const { user } = useAccountStore.getState();
-  const wasAddedSignedOut = useQueueStore
-    .getState()
-    .entries.some((entry) => entry.key === change.key && entry.userId === null);
-  appendEntry(change, user && !wasAddedSignedOut ? user.id : null);
+  const { entries } = useQueueStore.getState();
+  const signedOutKeys = new Set(
+    entries.filter(({ userId }) => userId === null).map(({ key }) => key),
+  );
+  appendEntries(
+    changes.map((change) => ({
+      ...change,
+      userId: user && !signedOutKeys.has(change.key) ? user.id : null,
+    })),
+  );
 }
 
 /** Returns the entries that are part of the local copy, oldest first. */

@@ -1,8 +1,11 @@
 import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { Platform } from 'react-native';
 
 import type { Diet, DinerPhotoKind, TravelMode } from '@/lib/api/schema';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+
+export const SHARE_ICON: IconName = Platform.OS === 'android' ? 'share-variant' : 'export-variant';
 
 export const DIET_ICONS: Record<Diet, IconName> = {
   halal: 'food-halal',

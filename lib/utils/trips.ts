@@ -1,6 +1,7 @@
 import type { Favorite } from '@/lib/api/schema';
 
 import { moveToFront } from './arrays';
+import { collapseWhitespace, countCharacters } from './text';
 
 export const MAX_TRIP_LABEL_LENGTH = 40;
 
@@ -10,12 +11,31 @@ export interface Trip {
   favorites: Favorite[];
 }
 
+export interface NamedTrip extends Trip {
+  label: string;
+}
+
+export function isNamedTrip(trip: Trip): trip is NamedTrip {
+  return trip.label !== null;
+}
+
+export function parseTripLabel(text: string) {
+  const label = collapseWhitespace(text);
+  const isTooLong = countCharacters(label) > MAX_TRIP_LABEL_LENGTH;
+  return { label, isTooLong, isValid: label !== '' && !isTooLong };
+}
+
 /** Labels that differ only in case or accents name one trip, and have one key. */
 export function getTripKey(label: string | null): string {
   return (label ?? '')
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
+}
+
+export function findTrip(trips: NamedTrip[], label: string): NamedTrip | undefined {
+  const key = getTripKey(label);
+  return trips.find((trip) => getTripKey(trip.label) === key);
 }
 
 /** Groups `favorites` by trip. The latest saved comes first, and the group with no trip last. */

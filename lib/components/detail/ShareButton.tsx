@@ -1,14 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 
-import { resolveServerUrl } from '@/lib/api/client';
 import type { Place } from '@/lib/api/schema';
 import { IconButton } from '@/lib/components/ui';
 import { useServices } from '@/lib/services/services';
 import { showToast } from '@/lib/stores/toastStore';
-import { getPlacePath } from '@/lib/utils/navigation';
-
-const SHARE_ICON = Platform.OS === 'android' ? 'share-variant' : 'export-variant';
+import { SHARE_ICON } from '@/lib/theme/icons';
+import { getPlaceUrl } from '@/lib/utils/sharing';
 
 interface ShareButtonProps {
   place: Place;
@@ -21,7 +18,7 @@ export function ShareButton({ place, variant }: ShareButtonProps) {
 
   function handlePress() {
     links
-      .shareLink({ title: place.name, url: resolveServerUrl(getPlacePath(place.placeId)) })
+      .shareLink({ title: place.name, url: getPlaceUrl(place.placeId) })
       .catch(() => showToast({ message: t('links.shareFailed') }));
   }
 

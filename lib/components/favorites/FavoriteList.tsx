@@ -7,10 +7,11 @@ import { View } from 'react-native';
 
 import type { Favorite } from '@/lib/api/schema';
 import { GoogleAttribution } from '@/lib/components/place/GoogleAttribution';
+import { TripHeading } from '@/lib/components/trips/TripHeading';
 import { Icon, Text } from '@/lib/components/ui';
 import { useDebouncedValue } from '@/lib/hooks/useDebouncedValue';
 import { getStalePlacesQuery } from '@/lib/queries/savedPlaceQueries';
-import { groupByTrip } from '@/lib/utils/trips';
+import { groupByTrip, type Trip } from '@/lib/utils/trips';
 
 import { FavoriteRow } from './FavoriteRow';
 
@@ -18,19 +19,18 @@ import { FavoriteRow } from './FavoriteRow';
 const REFRESH_DELAY_MS = 300;
 
 /** The key of a `place` item is its place id. */
-type ListItem =
-  { type: 'place'; key: string } | { type: 'trip'; key: string; label: string | null };
+type ListItem = { type: 'place'; key: string } | { type: 'trip'; key: string; trip: Trip };
 
 function buildListItems(favorites: Favorite[]): ListItem[] {
   const hasTrips = favorites.some(({ tripLabel }) => tripLabel !== null);
-  return groupByTrip(favorites).flatMap(({ label, favorites: tripFavorites }) => {
-    const rows = tripFavorites.map(({ placeId }): ListItem => ({ type: 'place', key: placeId }));
-    return hasTrips ? [{ type: 'trip', key: `trip:${label ?? ''}`, label }, ...rows] : rows;
+  return groupByTrip(favorites).flatMap((trip) => {
+    const rows = trip.favorites.map(({ placeId }): ListItem => ({ type: 'place', key: placeId }));
+    return hasTrips ? [{ type: 'trip', key: `trip:${trip.label ?? ''}`, trip }, ...rows] : rows;
   });
 }
 
 const renderItem: ListRenderItem<ListItem> = ({ item }) =>
-  item.type === 'trip' ? <TripHeading label={item.label} /> : <FavoriteRow placeId={item.key} />;
+  item.type === 'trip' ? <TripHeading trip={item.trip} /> : <FavoriteRow placeId={item.key} />;
 
 export function FavoriteList({ favorites }: { favorites: Favorite[] }) {
   const items = useMemo(() => buildListItems(favorites), [favorites]);
@@ -57,19 +57,6 @@ export function FavoriteList({ favorites }: { favorites: Favorite[] }) {
       maintainVisibleContentPosition={{ disabled: true }}
       ListFooterComponent={<ListFooter hasTrips={items[0]?.type === 'trip'} />}
     />
-  );
-}
-
-function TripHeading({ label }: { label: string | null }) {
-  const { t } = useTranslation();
-
-  return (
-    <View className="flex-row items-center gap-2 px-gutter pb-2 pt-2.5">
-      {label !== null && <Icon name="bag-suitcase" color="accent" />}
-      <Text role="heading" variant="subheading" className="flex-1" testID="trip-heading">
-        {label ?? t('favorites.trip.none')}
-      </Text>
-    </View>
   );
 }
 

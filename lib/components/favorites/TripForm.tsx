@@ -1,36 +1,31 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import type { Favorite } from '@/lib/api/schema';
-import { Button, Chip, Dialog, TextField } from '@/lib/components/ui';
+import { TripLabelField } from '@/lib/components/trips/TripLabelField';
+import { Button, Chip, Dialog } from '@/lib/components/ui';
 import { useDiscardGuard } from '@/lib/hooks/useDiscardGuard';
-import { updateFavorite, useFavorites } from '@/lib/stores/favoritesStore';
-import { collapseWhitespace, countCharacters } from '@/lib/utils/text';
-import { getTripKey, groupByTrip, MAX_TRIP_LABEL_LENGTH } from '@/lib/utils/trips';
+import { useTrips } from '@/lib/hooks/useTrips';
+import { setTripLabel } from '@/lib/stores/favoritesStore';
+import { findTrip, getTripKey, parseTripLabel } from '@/lib/utils/trips';
 
 /** Moves `favorite` to an existing trip, to a new one, or out of its trip. */
 export function TripForm({ favorite }: { favorite: Favorite }) {
   const { t } = useTranslation();
-  const favorites = useFavorites();
-  const labels = useMemo(
-    () => groupByTrip(favorites).flatMap((trip) => trip.label ?? []),
-    [favorites],
-  );
+  const trips = useTrips();
+  const labels = trips.map((trip) => trip.label);
   const [text, setText] = useState('');
-  const newLabel = collapseWhitespace(text);
-  const isTooLong = countCharacters(newLabel) > MAX_TRIP_LABEL_LENGTH;
-  const isValid = newLabel !== '' && !isTooLong;
+  const { label: newLabel, isValid } = parseTripLabel(text);
   const { closeAfterSave, dialogProps } = useDiscardGuard(newLabel !== '');
 
   function selectTrip(tripLabel: string | null) {
-    if (tripLabel !== favorite.tripLabel) updateFavorite({ ...favorite, tripLabel });
+    if (tripLabel !== favorite.tripLabel) setTripLabel([favorite.placeId], tripLabel);
     closeAfterSave();
   }
 
   function handleSubmit() {
-    const existingLabel = labels.find((label) => getTripKey(label) === getTripKey(newLabel));
-    if (isValid) selectTrip(existingLabel ?? newLabel);
+    if (isValid) selectTrip(findTrip(trips, newLabel)?.label ?? newLabel);
   }
 
   return (
@@ -53,17 +48,12 @@ export function TripForm({ favorite }: { favorite: Favorite }) {
           ))}
         </View>
       )}
-      <TextField
+      <TripLabelField
         autoFocus={labels.length === 0}
-        returnKeyType="done"
         label={t('favorites.trip.fieldLabel')}
-        placeholder={t('favorites.trip.placeholder')}
         value={text}
         onChangeText={setText}
         onSubmitEditing={handleSubmit}
-        error={
-          isTooLong ? t('common.textTooLong', { maxLength: MAX_TRIP_LABEL_LENGTH }) : undefined
-        }
       />
       <Button label={t('favorites.trip.create')} disabled={!isValid} onPress={handleSubmit} />
       <Dialog

@@ -21,6 +21,7 @@ import place from './place.json';
 import premium from './premium.json';
 import profile from './profile.json';
 import report from './report.json';
+import trips from './trips.json';
 import visit from './visit.json';
 
 export const en = {
@@ -47,5 +48,6 @@ export const en = {
   premium,
   profile,
   report,
+  trips,
   visit,
 };
