@@ -41,7 +41,7 @@ export default function FindScreen() {
             placeholder={
               area.kind === 'city'
                 ? t('find.placeholder.city', { city: area.name })
-                : t(`find.placeholder.${area.kind}`)
+                : t(area.kind === 'device' ? 'find.placeholder.device' : 'find.placeholder.map')
             }
             {...fieldProps}
           />

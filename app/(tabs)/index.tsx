@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { AreaButton } from '@/lib/components/explore/AreaButton';
 import { DietChips } from '@/lib/components/explore/DietChips';
@@ -33,8 +33,11 @@ export default function ExploreScreen() {
         <AreaButton area={placeSearch.state.search?.area ?? selectedArea} disabled={isOffline} />
         <ViewToggle value={viewMode} onChange={setViewMode} />
       </View>
-      <DietChips disabled={isOffline} />
-      <FilterChips disabled={isOffline} />
+      {/* Many active chips in large text would otherwise leave no room for the results. */}
+      <ScrollView alwaysBounceVertical={false} className="max-h-[60%] shrink-0 grow-0">
+        <DietChips disabled={isOffline} />
+        <FilterChips disabled={isOffline} />
+      </ScrollView>
       {viewMode === 'map' && placeSearch.center ? (
         <View className="mt-1.5 flex-1">
           <ResultMap {...placeSearch} center={placeSearch.center} banners={banners} />

@@ -5,6 +5,7 @@ import type { MapCircle } from '@/lib/services/map/types';
 import { getDistanceM } from '@/lib/utils/distance';
 import { matchesFilter } from '@/lib/utils/searchFilter';
 
+import { useNow } from './useNow';
 import type { SearchState } from './usePlaceSearch';
 import { useSearchFilter } from './useSearchFilter';
 
@@ -16,6 +17,7 @@ interface MapResults {
 /** Returns what the map draws. While a search loads, the earlier pins that still match remain. */
 export function useMapResults({ status, search }: SearchState, center: Coordinates): MapResults {
   const filter = useSearchFilter();
+  const now = useNow();
   const [lastSearch, setLastSearch] = useState(search);
   if (status !== 'loading' && search !== lastSearch) setLastSearch(search);
 
@@ -23,11 +25,11 @@ export function useMapResults({ status, search }: SearchState, center: Coordinat
     if (!lastSearch) return { places: [] };
     const { places, radiusM } = lastSearch;
     const isStillMatch = (place: NearbyPlace) =>
-      matchesFilter(place, filter) && getDistanceM(center, place) <= radiusM;
+      matchesFilter(place, filter, now) && getDistanceM(center, place) <= radiusM;
 
     return {
       places: status === 'loading' ? places.filter(isStillMatch) : places,
       circle: { center, radiusM },
     };
-  }, [lastSearch, status, filter, center]);
+  }, [lastSearch, status, filter, center, now]);
 }

@@ -1,8 +1,8 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 
 import { isUnreachableError } from '@/lib/api/errors';
 import type { Coordinates } from '@/lib/api/schema';
-import { type CompletedSearch, findLastSearch, getSearchQuery } from '@/lib/queries/searchQuery';
+import { type CompletedSearch, findLastSearch } from '@/lib/queries/searchQuery';
 import { useServices } from '@/lib/services/services';
 import { type LocationFailure, refreshLocation } from '@/lib/stores/locationStore';
 import { useWatchedPlaces } from '@/lib/stores/watchedPlacesStore';
@@ -10,9 +10,11 @@ import { matchesFilter } from '@/lib/utils/searchFilter';
 import { lockSearch } from '@/lib/utils/tiers';
 
 import { useIsOnline } from './useIsOnline';
+import { useNow } from './useNow';
 import { useTier } from './usePremium';
 import { useSearchCenter } from './useSearchCenter';
 import { useSearchFilter } from './useSearchFilter';
+import { useSearchQuery } from './useSearchQuery';
 
 export type SearchState =
   | { status: 'loading' | 'offline' | 'error'; search?: undefined }
@@ -33,16 +35,17 @@ export function usePlaceSearch(): PlaceSearch {
   const { location } = useServices();
   const client = useQueryClient();
   const isOnline = useIsOnline();
+  const now = useNow();
   const tier = useTier();
   const filter = useSearchFilter();
   const { area, center, failure } = useSearchCenter();
-  const { data, error, isFetching, refetch } = useQuery(getSearchQuery(area, center, filter));
+  const { data, error, isFetching, refetch } = useSearchQuery(area, center, filter, now);
 
   function findCachedSearch(): CompletedSearch | undefined {
     const lastSearch = findLastSearch(client);
     // No query observes this search, so locking it in the cache causes no render.
     const search = lastSearch && tier === 'free' ? lockSearch(lastSearch) : lastSearch;
-    const places = search?.places.filter((place) => matchesFilter(place, filter));
+    const places = search?.places.filter((place) => matchesFilter(place, filter, now));
     return search && places?.length ? { ...search, places } : undefined;
   }
 

@@ -29,7 +29,7 @@ export function applyPlaceChange(placeId: string, change: PlaceChange): void {
   patchQuery<PlaceDetail>(detailKey, (detail) => ({ ...detail, ...change }));
 
   for (const [queryKey, list] of getCachedLists()) {
-    const isListed = (item: Place) => !list?.filter || matchesFilter(item, list.filter);
+    const isListed = (item: Place) => !list?.filter || matchesFilter(item, list.filter, Date.now());
     if (list?.places.some((item) => item.placeId === placeId)) {
       const places = list.places
         .map((item) => (item.placeId === placeId ? { ...item, ...change } : item))

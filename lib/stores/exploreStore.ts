@@ -1,13 +1,17 @@
 import { create } from 'zustand';
 
-import type { City, Coordinates, Diet } from '@/lib/api/schema';
+import type { City, Coordinates, Diet, NearestMatch } from '@/lib/api/schema';
+import type { FilterFlag, FilterFlags } from '@/lib/api/search';
 import { hasSameDiets } from '@/lib/utils/diets';
 
 import { usePreferencesStore } from './preferencesStore';
 import { addRecentCity } from './recentCitiesStore';
 
 type NamedArea = { kind: 'device' } | { kind: 'city'; name: string; center: Coordinates };
-export type SearchArea = NamedArea | { kind: 'map'; center: Coordinates };
+export type SearchArea =
+  | NamedArea
+  | { kind: 'map'; center: Coordinates }
+  | { kind: 'match'; locality: string; center: Coordinates };
 
 interface ExploreState {
   /** Each selection makes a new object, by which the map knows to move its camera. */
@@ -16,13 +20,15 @@ interface ExploreState {
   namedArea: NamedArea;
   /** The diet chips while they differ from the saved diets, else null. */
   dietOverride: Diet[] | null;
+  flags: FilterFlags;
 }
 
-/** Not persisted: each start searches near the device, for the saved diets. */
+/** Not persisted: each start searches near the device, for the saved diets, with no flag set. */
 export const useExploreStore = create<ExploreState>(() => ({
   area: { kind: 'device' },
   namedArea: { kind: 'device' },
   dietOverride: null,
+  flags: { openNow: false, verifiedOnly: false, dedicatedOnly: false },
 }));
 
 /** Returns the diets that Explore searches for. */
@@ -38,6 +44,10 @@ export function setActiveDiets(diets: Diet[]): void {
 
 export function resetActiveDiets(): void {
   useExploreStore.setState({ dietOverride: null });
+}
+
+export function setFilterFlag(flag: FilterFlag, isActive: boolean): void {
+  useExploreStore.setState(({ flags }) => ({ flags: { ...flags, [flag]: isActive } }));
 }
 
 function selectNamedArea(area: NamedArea): void {
@@ -56,6 +66,10 @@ export function selectDeviceArea(): void {
 
 export function selectMapArea(center: Coordinates): void {
   useExploreStore.setState({ area: { kind: 'map', center } });
+}
+
+export function selectMatchArea({ locality, lat, lng }: NearestMatch): void {
+  useExploreStore.setState({ area: { kind: 'match', locality, center: { lat, lng } } });
 }
 
 export function restoreNamedArea(): void {

@@ -41,3 +41,9 @@ export function getOpenStatus(hours: OpeningHours, instant: number): OpenStatus 
   const isClosingSoon = end - instant <= millisecondsInHour;
   return { kind: isClosingSoon ? 'closingSoon' : 'open', changesAt: interval.end };
 }
+
+/** Reports whether the place is known to be open at `instant`. */
+export function isOpenAt(hours: OpeningHours, instant: number): boolean {
+  const { kind } = getOpenStatus(hours, instant);
+  return kind === 'open' || kind === 'closingSoon' || kind === 'alwaysOpen';
+}

@@ -7,7 +7,9 @@ import { Icon, Text, Touchable } from '@/lib/components/ui';
 import type { SearchArea } from '@/lib/stores/exploreStore';
 
 export function getAreaName(area: SearchArea, t: TFunction): string {
-  return area.kind === 'city' ? area.name : t(`explore.area.${area.kind}Name`);
+  if (area.kind === 'city') return area.name;
+  if (area.kind === 'match') return area.locality || t('explore.area.mapName');
+  return t(`explore.area.${area.kind}Name`);
 }
 
 interface AreaButtonProps {

@@ -9,6 +9,7 @@ import type { CompletedSearch } from '@/lib/queries/searchQuery';
 import { FLOATING_STYLE } from '@/lib/theme/mapStyles';
 
 import { BannerButton } from './BannerButton';
+import { NearestMatchButton, useNearestMatchMessage } from './NearestMatchButton';
 import { RemoveFilterChips } from './RemoveFilterChips';
 import { BANNER_MARGIN_CLASSES } from './SearchBanner';
 
@@ -44,6 +45,7 @@ export function MapNotice({ state, refresh }: Pick<PlaceSearch, 'state' | 'refre
 
 function NoMatchesCard({ search }: { search: CompletedSearch }) {
   const { t } = useTranslation();
+  const nearestMatchMessage = useNearestMatchMessage(search.nearestMatch);
   useAnnouncement(t('explore.empty.title'));
 
   return (
@@ -53,9 +55,14 @@ function NoMatchesCard({ search }: { search: CompletedSearch }) {
           {t('explore.empty.title')}
         </Text>
         <Text variant="small" color="muted">
-          {t('explore.map.emptyMessage')}
+          {nearestMatchMessage ?? t('explore.map.emptyMessage')}
         </Text>
       </View>
+      {search.nearestMatch && (
+        <View className="mx-gutter mt-1.5">
+          <NearestMatchButton match={search.nearestMatch} />
+        </View>
+      )}
       <WiderRadiusButton search={search} className="mx-gutter my-1.5" />
       <ChipRow>
         <RemoveFilterChips filter={search.filter} />

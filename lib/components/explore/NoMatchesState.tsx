@@ -8,28 +8,41 @@ import { formatDistance } from '@/lib/i18n/format';
 import type { CompletedSearch } from '@/lib/queries/searchQuery';
 import { usePreferencesStore } from '@/lib/stores/preferencesStore';
 
+import { NearestMatchButton, useNearestMatchMessage } from './NearestMatchButton';
 import { RemoveFilterChips } from './RemoveFilterChips';
 
 export function NoMatchesState({ search }: { search: CompletedSearch }) {
   const { t } = useTranslation();
   const units = usePreferencesStore((state) => state.units);
-  const { filter, radiusM } = search;
+  const { filter, radiusM, nearestMatch } = search;
+  const nearestMatchMessage = useNearestMatchMessage(nearestMatch);
 
   return (
     <EmptyState
       icon="silverware-fork-knife"
       title={t('explore.empty.title')}
-      message={t('explore.empty.message', { radius: formatDistance(radiusM, units) })}
+      message={
+        nearestMatchMessage ??
+        t('explore.empty.message', { radius: formatDistance(radiusM, units) })
+      }
     >
-      <WiderRadiusButton search={search} />
+      {nearestMatch ? (
+        <NearestMatchButton match={nearestMatch} />
+      ) : (
+        <WiderRadiusButton search={search} />
+      )}
       <View className="flex-row flex-wrap justify-center gap-x-2">
         <RemoveFilterChips filter={filter} />
       </View>
-      <Button
-        variant="text"
-        label={t('explore.empty.changeArea')}
-        onPress={() => router.navigate('/city-search')}
-      />
+      <View>
+        {nearestMatch && <WiderRadiusButton search={search} />}
+        <Button
+          variant="text"
+          size="medium"
+          label={t('explore.empty.changeArea')}
+          onPress={() => router.navigate('/city-search')}
+        />
+      </View>
     </EmptyState>
   );
 }

@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { SearchResult } from '@/lib/api/schema';
 import { GoogleAttribution } from '@/lib/components/place/GoogleAttribution';
 import { Text } from '@/lib/components/ui';
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { formatDistance } from '@/lib/i18n/format';
+import type { CompletedSearch } from '@/lib/queries/searchQuery';
 import { usePreferencesStore } from '@/lib/stores/preferencesStore';
 
-export function ResultSummary({ search }: { search: SearchResult }) {
+/** The flags whose one-word label needs an explanation. */
+const EXPLAINED_FLAGS = ['verifiedOnly', 'dedicatedOnly'] as const;
+
+export function ResultSummary({ search }: { search: CompletedSearch }) {
   const { t } = useTranslation();
   const units = usePreferencesStore((state) => state.units);
   const summary = t('explore.summary', {
@@ -18,11 +21,18 @@ export function ResultSummary({ search }: { search: SearchResult }) {
   useAnnouncement(summary);
 
   return (
-    <View className="flex-row justify-between gap-3 px-gutter pb-2.5 pt-1.5">
-      <Text variant="caption" color="muted" className="shrink">
-        {summary}
-      </Text>
-      <GoogleAttribution className="shrink-0" />
+    <View className="gap-0.5 px-gutter pb-2.5 pt-1.5">
+      <View className="flex-row justify-between gap-3">
+        <Text variant="caption" color="muted" className="shrink">
+          {summary}
+        </Text>
+        <GoogleAttribution className="shrink-0" />
+      </View>
+      {EXPLAINED_FLAGS.filter((flag) => search.filter[flag]).map((flag) => (
+        <Text key={flag} variant="caption" color="muted">
+          {t(`explore.flags.${flag}.explanation`)}
+        </Text>
+      ))}
     </View>
   );
 }

@@ -5,6 +5,8 @@ import { useIsOnline } from '@/lib/hooks/useIsOnline';
 import { useNow } from '@/lib/hooks/useNow';
 import type { PlaceSearch } from '@/lib/hooks/usePlaceSearch';
 import { formatAge, formatDietList } from '@/lib/i18n/format';
+import { listActiveFlags } from '@/lib/utils/searchFilter';
+import { joinFacts } from '@/lib/utils/text';
 
 import { getAreaName } from './AreaButton';
 import { BannerButton } from './BannerButton';
@@ -28,7 +30,10 @@ export function SearchBanner({ state: { status, search }, isFetching, refresh }:
         title={isOnline ? t('explore.cached.unreachableTitle') : t('common.offline')}
         message={t('explore.cached.message', {
           area: getAreaName(search.area, t),
-          diets: formatDietList(search.filter.diets) || t('explore.cached.anyDiet'),
+          filters: joinFacts([
+            formatDietList(search.filter.diets) || t('explore.cached.anyDiet'),
+            ...listActiveFlags(search.filter).map((flag) => t(`explore.flags.${flag}.label`)),
+          ]),
           age: formatAge(search.completedAt, now),
         })}
         action={isOnline && renderRefreshButton(t('common.retry'))}

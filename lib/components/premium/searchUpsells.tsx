@@ -20,7 +20,7 @@ interface WiderRadiusButtonProps {
   className?: string;
 }
 
-/** Offers Premium's radius after a free search that found nothing. */
+/** Offers Premium's radius after a free search that found nothing. A nearest match outranks it. */
 export function WiderRadiusButton({ search, className }: WiderRadiusButtonProps) {
   const { t } = useTranslation();
   const radius = usePremiumRadius();
@@ -28,6 +28,7 @@ export function WiderRadiusButton({ search, className }: WiderRadiusButtonProps)
 
   return (
     <Button
+      variant={search.nearestMatch ? 'text' : 'primary'}
       icon="lock"
       size="medium"
       label={t('premium.widerRadius', { radius })}
