@@ -11,7 +11,7 @@ export function LockedPhotos({ count }: { count: number }) {
   return (
     <View className="pointer-events-none flex-1">
       <GradientFill />
-      <View className="flex-1 items-center justify-center gap-1 bg-black/40 px-14">
+      <View className="flex-1 items-center justify-center gap-1 bg-black/40 px-gutter">
         <Icon name="lock" size={32} color="white" />
         <Text variant="subheading" color="white" className="text-center">
           {t('photos.lockedPage', { count })}
