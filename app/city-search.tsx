@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, View } from 'react-native';
 
 import type { City } from '@/lib/api/schema';
 import { CityResults } from '@/lib/components/cities/CityResults';
 import { CityShortcuts } from '@/lib/components/cities/CityShortcuts';
-import { NavigationBar, Screen, TextField } from '@/lib/components/ui';
+import { SearchScreen } from '@/lib/components/ui';
 import { useCitySearch } from '@/lib/hooks/useCitySearch';
 import { useServices } from '@/lib/services/services';
 import { selectCity, selectDeviceArea } from '@/lib/stores/exploreStore';
@@ -28,29 +27,20 @@ export default function CitySearchScreen() {
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      <Screen>
-        <NavigationBar title={t('cities.title')} />
-        <View className="px-gutter pb-4">
-          <TextField
-            autoFocus
-            autoCorrect={false}
-            returnKeyType="search"
-            icon="magnify"
-            label={t('cities.fieldLabel')}
-            placeholder={t('cities.placeholder')}
-            {...citySearch.fieldProps}
-          />
-        </View>
-        {citySearch.hasQuery ? (
-          <CityResults {...citySearch} />
-        ) : (
-          <CityShortcuts
-            onSelectCity={handleSelectCity}
-            onSelectDeviceArea={handleSelectDeviceArea}
-          />
-        )}
-      </Screen>
-    </KeyboardAvoidingView>
+    <SearchScreen
+      title={t('cities.title')}
+      label={t('cities.fieldLabel')}
+      placeholder={t('cities.placeholder')}
+      {...citySearch.fieldProps}
+    >
+      {citySearch.hasQuery ? (
+        <CityResults {...citySearch} />
+      ) : (
+        <CityShortcuts
+          onSelectCity={handleSelectCity}
+          onSelectDeviceArea={handleSelectDeviceArea}
+        />
+      )}
+    </SearchScreen>
   );
 }

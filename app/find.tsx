@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, View } from 'react-native';
 
 import { LocationFallback } from '@/lib/components/explore/LocationFallback';
 import { NameResults, NameResultsSkeleton } from '@/lib/components/find/NameResults';
-import { EmptyState, NavigationBar, Screen, TextField } from '@/lib/components/ui';
+import { EmptyState, SearchScreen } from '@/lib/components/ui';
 import { useSearchCenter } from '@/lib/hooks/useSearchCenter';
 import { useTextQuery } from '@/lib/hooks/useTextQuery';
 
@@ -28,26 +27,17 @@ export default function FindScreen() {
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      <Screen>
-        <NavigationBar title={t('find.title')} />
-        <View className="px-gutter pb-3">
-          <TextField
-            autoFocus
-            autoCorrect={false}
-            returnKeyType="search"
-            icon="magnify"
-            label={t('find.fieldLabel')}
-            placeholder={
-              area.kind === 'city'
-                ? t('find.placeholder.city', { city: area.name })
-                : t(area.kind === 'device' ? 'find.placeholder.device' : 'find.placeholder.map')
-            }
-            {...fieldProps}
-          />
-        </View>
-        {renderContent()}
-      </Screen>
-    </KeyboardAvoidingView>
+    <SearchScreen
+      title={t('find.title')}
+      label={t('find.fieldLabel')}
+      placeholder={
+        area.kind === 'city'
+          ? t('find.placeholder.city', { city: area.name })
+          : t(area.kind === 'device' ? 'find.placeholder.device' : 'find.placeholder.map')
+      }
+      {...fieldProps}
+    >
+      {renderContent()}
+    </SearchScreen>
   );
 }

@@ -89,6 +89,15 @@ describe('in a vegan search', () => {
     expect(screen.getByLabelText('Vegan, verified by diners')).toBeOnTheScreen();
   });
 
+  test('a Detail that failed to load shows the change too', async () => {
+    server.onGet(PLACE_ENDPOINT).reply(503);
+    await pressControl(/Maison Zaatar/);
+    await screen.findByText(/Couldn't load photos/);
+    await pushTag(DISPUTED_VEGAN_TAG);
+
+    expect(await screen.findByText('Disputed')).toBeOnTheScreen();
+  });
+
   test('a response that was requested before a change does not undo it', async () => {
     const response = createDeferred();
     server.onGet(PLACE_ENDPOINT).reply(() => response.promise);

@@ -54,7 +54,7 @@ test.describe('in Munich', () => {
 
     await fillVisit(page, 'Reject Vegan');
     await pressControl(page, 'Submit');
-    await expect(getTagRow(page, 'Vegan')).toContainText('2 diners · 1 rejected');
+    await expect(getTagRow(page, 'Vegan')).toContainText('2 diners confirmed · 1 rejected');
     expect(await fetchTag(request, place, 'vegan')).toMatchObject({
       confirmCount: 2,
       rejectCount: 1,

@@ -6,7 +6,7 @@ import { patchSavedPlace } from '@/lib/stores/savedPlacesStore';
 import { matchesFilter } from '@/lib/utils/searchFilter';
 
 import { NAME_SEARCH_QUERY_KEY } from './nameSearchQuery';
-import { findCachedPlace, getPlaceQuery, PLACE_QUERY_KEY } from './placeQuery';
+import { findCachedPlace, getChangedCardKey, getPlaceQuery, PLACE_QUERY_KEY } from './placeQuery';
 import { queryClient } from './queryClient';
 import { SEARCH_QUERY_KEY } from './searchQuery';
 
@@ -25,12 +25,17 @@ export function applyPlaceChange(placeId: string, change: PlaceChange): void {
   const { queryKey: detailKey } = getPlaceQuery(placeId);
   const place = queryClient.getQueryData(detailKey) ?? findCachedPlace(queryClient, placeId);
 
+  if (place) queryClient.setQueryData(getChangedCardKey(placeId), { ...place, ...change });
   patchSavedPlace(placeId, change);
   patchQuery<PlaceDetail>(detailKey, (detail) => ({ ...detail, ...change }));
 
   for (const [queryKey, list] of getCachedLists()) {
-    const isListed = (item: Place) => !list?.filter || matchesFilter(item, list.filter, Date.now());
-    if (list?.places.some((item) => item.placeId === placeId)) {
+    if (!list) {
+      void repeatUnsettledFetch(queryKey);
+      continue;
+    }
+    const isListed = (item: Place) => !list.filter || matchesFilter(item, list.filter, Date.now());
+    if (list.places.some((item) => item.placeId === placeId)) {
       const places = list.places
         .map((item) => (item.placeId === placeId ? { ...item, ...change } : item))
         .filter((item) => item.placeId !== placeId || isListed(item));
@@ -59,11 +64,16 @@ function patchQuery<Data>(queryKey: QueryKey, patchData: (data: Data) => Data): 
     // The other fields are no fresher than before.
     queryClient.setQueryData(queryKey, patchData(state.data), { updatedAt: state.dataUpdatedAt });
   }
-  // A response in flight may predate the change, and would undo it.
-  if (state?.fetchStatus === 'fetching') void restartFetch(queryKey);
+  void repeatUnsettledFetch(queryKey);
 }
 
-async function restartFetch(queryKey: QueryKey): Promise<void> {
+/**
+ * A response in flight may predate the change, and would undo it. A screen whose request failed
+ * shows a copy from another query, which it reads again only when its own query changes.
+ */
+async function repeatUnsettledFetch(queryKey: QueryKey): Promise<void> {
+  const state = queryClient.getQueryState(queryKey);
+  if (state?.fetchStatus !== 'fetching' && state?.status !== 'error') return;
   await queryClient.cancelQueries({ queryKey, exact: true });
-  await queryClient.refetchQueries({ queryKey, exact: true });
+  await queryClient.invalidateQueries({ queryKey, exact: true });
 }

@@ -21,10 +21,15 @@ export function getPlaceQuery(placeId: string) {
   });
 }
 
+/** Holds a changed card, which an open Detail needs if the change removes it from its search. */
+export function getChangedCardKey(placeId: string) {
+  return ['changedCard', placeId];
+}
+
 /** Returns a cached card of `placeId`. Every cache that holds cards is read here. */
 export function findCachedPlace(client: QueryClient, placeId: string): Place | undefined {
   const searchResult = [...getCachedSearches(client), ...getCachedNameSearches(client)]
     .flatMap((search) => search.places)
     .find((place) => place.placeId === placeId);
-  return searchResult ?? findSavedPlace(placeId);
+  return searchResult ?? findSavedPlace(placeId) ?? client.getQueryData(getChangedCardKey(placeId));
 }

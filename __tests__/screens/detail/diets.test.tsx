@@ -14,13 +14,20 @@ test.each([
     /Verified by dinersGoogle and 19 diners · confirmed 3 days ago/,
   ],
   [
-    { providerSignal: false, confirmCount: 1, rejectCount: 1, isMixed: true },
-    /UnverifiedFrom 1 diner · 1 rejected.*Mixed reports$/,
+    {
+      providerSignal: false,
+      confirmCount: 1,
+      rejectCount: 1,
+      isMixed: true,
+      lastConfirmedAt: '2027-01-14T00:00:00Z',
+    },
+    /Unverified1 diner confirmed · 1 rejected\sLast confirmed today.*Mixed reports$/,
   ],
   [{ confirmCount: 2, lastConfirmedAt: '2026-01-13T00:00:00Z' }, /Over a year old$/],
   [{ confirmCount: 2, lastConfirmedAt: '2026-01-14T00:00:00Z' }, /Has options$/],
   [{ confirmCount: 1, lastConfirmedAt: '2027-01-13T00:00:00Z' }, /confirmed yesterday/],
   [{ confirmCount: 1, lastConfirmedAt: '2027-01-15T00:00:00Z' }, /confirmed today/],
+  [{ providerSignal: false, confirmCount: 2 }, /UnverifiedFrom 2 diners/],
   [{ isDedicated: true }, /From Google\W*Dedicated: the whole menu$/],
   [DISPUTED, /DisputedFrom Google · 4 diners rejected$/],
 ])('a tag with %j shows its state and evidence', async (overrides, expectedText) => {

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import { dinerPhotoKindValues } from '@/lib/api/schema';
 import { Icon, IconButton, SegmentedControl, Text, Touchable } from '@/lib/components/ui';
@@ -14,12 +14,21 @@ interface PhotoFieldProps {
   upload: PhotoUpload;
   /** Starts as a single button. */
   isOptional?: boolean;
+  /** Called once the sources, or a new photo, have been laid out. */
+  onReveal?: () => void;
 }
 
-export function PhotoField({ upload, isOptional = false }: PhotoFieldProps) {
+export function PhotoField({ upload, isOptional = false, onReveal }: PhotoFieldProps) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(!isOptional);
   const { photo, kind, isPending, selectPhoto, setKind } = upload;
+  const heightRef = useRef(0);
+
+  // The event also fires when the field only moves, which can round its height up by a pixel.
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (layout.height > heightRef.current + 1) onReveal?.();
+    heightRef.current = layout.height;
+  }
 
   if (!isExpanded) {
     return (
@@ -36,7 +45,7 @@ export function PhotoField({ upload, isOptional = false }: PhotoFieldProps) {
   }
 
   return (
-    <View className="gap-2.5">
+    <View className="gap-2.5" onLayout={handleLayout}>
       {photo ? (
         <>
           <View className="h-40 items-end overflow-hidden rounded-[14px] bg-raised p-1">

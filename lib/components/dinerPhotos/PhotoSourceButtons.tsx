@@ -2,7 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner, Button, Icon, Spinner, Text, Touchable } from '@/lib/components/ui';
+import { BannerButton } from '@/lib/components/explore/BannerButton';
+import { Banner, Icon, Spinner, Text, Touchable } from '@/lib/components/ui';
 import type { PhotoSource, PickedPhoto } from '@/lib/services/photoPicker';
 import { useServices } from '@/lib/services/services';
 
@@ -56,11 +57,8 @@ export function PhotoSourceButtons({ onPick }: { onPick: (photo: PickedPhoto) =>
           icon="camera-off-outline"
           title={t('dinerPhotos.cameraDenied')}
           action={
-            <Button
-              variant="text"
-              size="medium"
+            <BannerButton
               label={t('dinerPhotos.openSettings')}
-              className="-mx-2 max-w-[45%]"
               onPress={() => photoPicker.openSettings()}
             />
           }

@@ -17,7 +17,13 @@ export function RatingSummary({ rating, caption, spokenLabel }: RatingSummaryPro
         {rating}
       </Text>
       {caption ? (
-        <Text aria-hidden variant="small" color="muted" className="shrink">
+        <Text
+          aria-hidden
+          variant="small"
+          color="muted"
+          className="shrink"
+          style={{ marginStart: 2 }}
+        >
           {caption}
         </Text>
       ) : null}

@@ -22,6 +22,7 @@ export { NoteCard } from './NoteCard';
 export { OfflineState } from './OfflineState';
 export { RequestErrorState } from './RequestErrorState';
 export { Screen } from './Screen';
+export { SearchScreen } from './SearchScreen';
 export { Section } from './Section';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet, SHEET_ROUTE_OPTIONS } from './Sheet';

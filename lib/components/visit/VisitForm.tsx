@@ -80,7 +80,7 @@ export function VisitForm({ place }: { place: Place }) {
         />
       ))}
       <OtherDiets listedDiets={draft.rows.map(({ diet }) => diet)} onAdd={draft.addDiet} />
-      <PhotoField isOptional upload={upload} />
+      <PhotoField isOptional upload={upload} onReveal={() => scrollRef.current?.scrollToEnd()} />
       <DietDisclaimer />
     </SheetForm>
   );
