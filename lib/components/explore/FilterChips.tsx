@@ -14,9 +14,10 @@ export function FilterChips({ disabled }: { disabled: boolean }) {
   const flags = useExploreStore((state) => state.flags);
 
   const findChip: ChipProps = {
-    label: t('find.chip'),
-    'aria-label': t('find.spokenChip'),
+    label: t('find.spokenChip'),
     icon: 'magnify',
+    // A label would push Verified and Dedicated off the screen.
+    isIconOnly: true,
     disabled,
     onPress: () => router.navigate('/find'),
   };
