@@ -21,4 +21,8 @@ func applyDefaults(environment map[string]string) {
 	} {
 		environment[variable] = cmp.Or(environment[variable], value)
 	}
+	// Calls to the stand-in are free. With a key they are billed, so the production default applies.
+	if environment["GOOGLE_MAPS_API_KEY"] == "" {
+		environment["PROVIDER_DAILY_BUDGET"] = cmp.Or(environment["PROVIDER_DAILY_BUDGET"], "1000000")
+	}
 }

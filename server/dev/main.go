@@ -103,5 +103,8 @@ func runServer(ctx context.Context, environment map[string]string, options flags
 	if err := startModeration(ctx, application, settings.PublicURL, logger); err != nil {
 		return err
 	}
+	if err := application.StartMetricsServer(ctx, settings.MetricsAddress); err != nil {
+		return err
+	}
 	return application.ListenAndServe(ctx, settings.ListenAddress)
 }

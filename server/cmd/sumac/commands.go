@@ -16,12 +16,18 @@ import (
 
 func runServer(ctx context.Context, call invocation) error {
 	return runWithApp(ctx, call, func(application *app.App) error {
+		if err := application.StartMetricsServer(ctx, call.settings.MetricsAddress); err != nil {
+			return err
+		}
 		return application.ListenAndServe(ctx, call.settings.ListenAddress)
 	})
 }
 
 func runWorker(ctx context.Context, call invocation) error {
 	return runWithApp(ctx, call, func(application *app.App) error {
+		if err := application.StartMetricsServer(ctx, call.settings.MetricsAddress); err != nil {
+			return err
+		}
 		if err := application.StartWorker(ctx); err != nil {
 			return err
 		}

@@ -68,7 +68,7 @@ func runCommand(selected command, arguments []string) error {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 
-	settings, err := config.Load(env.ToMap(os.Environ()))
+	settings, err := config.LoadProduction(env.ToMap(os.Environ()))
 	if err != nil {
 		return err
 	}

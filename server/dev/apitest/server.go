@@ -54,6 +54,8 @@ type Server struct {
 	Clock       *Clock
 	Log         *LogBuffer
 	DatabaseURL string
+	// Environment holds the settings by variable name.
+	Environment map[string]string
 
 	settings        config.Config
 	receiptVerifier billing.Verifier
@@ -79,6 +81,7 @@ func StartServer(tb testing.TB, options Options) *Server {
 		"REDIS_URL":                "redis://" + server.Redis.Addr(),
 		"PUBLIC_URL":               PublicURL,
 		"RATE_LIMIT_PER_MINUTE":    "1000000",
+		"PROVIDER_DAILY_BUDGET":    "1000000",
 		"SIGNING_SECRET":           "signing-secret-of-the-test-server",
 		"GOOGLE_MAPS_API_KEY":      fakegoogle.APIKey,
 		"GOOGLE_MAPS_BASE_URL":     serveOnLoopback(tb, server.Google),
@@ -86,22 +89,28 @@ func StartServer(tb testing.TB, options Options) *Server {
 	server.Identity = fakeidentity.Start(environment, server.Clock.Now)
 	tb.Cleanup(server.Identity.Close)
 	server.startJobStandIns(tb, environment)
-	maps.Copy(environment, options.Environment)
-
-	var err error
-	server.settings, err = config.Load(environment)
-	require.NoError(tb, err)
-	return server.StartInstance(tb)
+	server.Environment = environment
+	return server.StartInstanceWith(tb, options.Environment)
 }
 
 // StartInstance returns another instance with the same settings, database, clock and stand-ins.
 func (s *Server) StartInstance(tb testing.TB) *Server {
 	tb.Helper()
+	return s.StartInstanceWith(tb, nil)
+}
+
+// StartInstanceWith is StartInstance with overrides of settings, by variable name.
+func (s *Server) StartInstanceWith(tb testing.TB, overrides map[string]string) *Server {
+	tb.Helper()
 	instance := *s
 	instance.Log = &LogBuffer{}
+	instance.Environment = maps.Clone(s.Environment)
+	maps.Copy(instance.Environment, overrides)
 
 	var err error
-	instance.App, err = app.New(tb.Context(), s.settings, app.Options{
+	instance.settings, err = config.Load(instance.Environment)
+	require.NoError(tb, err)
+	instance.App, err = app.New(tb.Context(), instance.settings, app.Options{
 		Logger:            slog.New(slog.NewTextHandler(instance.Log, nil)),
 		Now:               s.Clock.Now,
 		IdentityEndpoints: s.Identity.Endpoints,

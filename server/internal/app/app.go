@@ -7,6 +7,7 @@ import (
 	"database/sql"
 	"errors"
 	"log/slog"
+	"net/http"
 	"sync"
 	"time"
 
@@ -19,8 +20,10 @@ import (
 	"sumac/internal/identity"
 	"sumac/internal/job"
 	"sumac/internal/live"
+	"sumac/internal/metrics"
 	"sumac/internal/moderator"
 	"sumac/internal/pubsub"
+	"sumac/internal/redact"
 )
 
 // Options holds what an entry point supplies besides the settings.
@@ -38,21 +41,29 @@ type App struct {
 	// Moderators lets an entry point create a moderator.
 	Moderators *moderator.Store
 
-	logger    *slog.Logger
-	pool      *sql.DB
-	redis     *redis.Client
-	hub       *pubsub.Hub
-	relay     *pubsub.Relay
-	sockets   *live.Server
-	worker    *job.Worker
-	closeOnce sync.Once
+	logger  *slog.Logger
+	pool    *sql.DB
+	redis   *redis.Client
+	hub     *pubsub.Hub
+	relay   *pubsub.Relay
+	sockets *live.Server
+	worker  *job.Worker
+	metrics *metrics.Registry
+	// metricsServer is nil until StartMetricsServer.
+	metricsServer *http.Server
+	closeOnce     sync.Once
 }
 
-// New connects to the database and builds every component. The caller must call Close.
+// New connects to the database, checks its schema and builds every component. The caller must call
+// Close.
 func New(ctx context.Context, settings config.Config, options Options) (*App, error) {
+	options.Logger = redact.WrapLogger(options.Logger)
 	pool, err := database.Connect(ctx, settings.DatabaseURL, settings.DatabaseMaxConnections)
 	if err != nil {
 		return nil, err
+	}
+	if err := database.CheckSchema(ctx, pool); err != nil {
+		return nil, errors.Join(err, pool.Close())
 	}
 	redisClient, err := database.NewRedisClient(settings.RedisURL)
 	if err != nil {
@@ -67,13 +78,16 @@ func New(ctx context.Context, settings config.Config, options Options) (*App, er
 	return application, nil
 }
 
-// Close closes the sockets and stops the worker, then closes the connections to Redis and
-// PostgreSQL. Later calls do nothing.
+// Close closes the sockets and stops the worker and the metrics server, then closes the connections
+// to Redis and PostgreSQL. Later calls do nothing.
 func (a *App) Close() (err error) {
 	a.closeOnce.Do(func() {
 		a.sockets.Close()
 		a.worker.Stop()
-		err = a.closeConnections()
+		if a.metricsServer != nil {
+			err = a.metricsServer.Close()
+		}
+		err = errors.Join(err, a.closeConnections())
 	})
 	return err
 }

@@ -2,6 +2,7 @@ package app
 
 import (
 	"sumac/internal/billing"
+	"sumac/internal/budget"
 	"sumac/internal/city"
 	"sumac/internal/config"
 	"sumac/internal/contribution"
@@ -11,6 +12,7 @@ import (
 	"sumac/internal/googlemaps"
 	"sumac/internal/httpapi"
 	"sumac/internal/live"
+	"sumac/internal/metrics"
 	"sumac/internal/photo"
 	"sumac/internal/place"
 	"sumac/internal/preference"
@@ -24,6 +26,7 @@ func (a *App) wireServices(settings config.Config, options Options) error {
 	if err != nil {
 		return err
 	}
+	database.SetDefaultTimeouts(db)
 	accounts, err := buildAccountService(settings, options, db)
 	if err != nil {
 		return err
@@ -31,9 +34,13 @@ func (a *App) wireServices(settings config.Config, options Options) error {
 	socketLimits := live.Limits{MaxSockets: settings.MaxSockets, MaxSocketsPerAddress: settings.MaxSocketsPerAddress}
 	a.sockets = live.NewServer(a.hub, accounts, socketLimits, options.Logger)
 
+	providerBudget := budget.NewDaily(db, settings.ProviderDailyBudget, options.Now)
+	a.metrics = metrics.NewRegistry(metrics.Sources{Pool: a.pool, Budget: providerBudget, Sockets: a.sockets})
 	provider := googlemaps.NewClient(googlemaps.Config{
-		APIKey:  settings.GoogleMapsAPIKey,
-		BaseURL: settings.GoogleMapsBaseURL,
+		APIKey:     settings.GoogleMapsAPIKey,
+		BaseURL:    settings.GoogleMapsBaseURL,
+		Budget:     providerBudget,
+		RecordCall: a.metrics.RecordProviderCall,
 	})
 	places := place.NewService(place.NewStore(db), provider, settings.PlaceFreshness, options.Now)
 	photoSigner := photo.NewSigner(settings.SigningSecret)
@@ -49,6 +56,7 @@ func (a *App) wireServices(settings config.Config, options Options) error {
 		Contributions: contribution.NewService(db, places, options.Now),
 		Directions:    directions.NewService(places, provider),
 		Favorites:     favorite.NewStore(db),
+		Metrics:       a.metrics,
 		Notifier:      live.NewNotifier(a.relay),
 		Photos:        photo.NewService(places, provider),
 		PhotoSigner:   photoSigner,

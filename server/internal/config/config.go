@@ -28,6 +28,7 @@ type Config struct {
 	JobQueue               string `env:"JOB_QUEUE" envDefault:"sumac"`
 
 	ListenAddress      string   `env:"LISTEN_ADDRESS" envDefault:":8080"`
+	MetricsAddress     string   `env:"METRICS_ADDRESS"`
 	PublicURL          string   `env:"PUBLIC_URL"`
 	RateLimitPerMinute int      `env:"RATE_LIMIT_PER_MINUTE" envDefault:"300"`
 	TrustedProxies     []string `env:"TRUSTED_PROXIES"`
@@ -43,11 +44,12 @@ type Config struct {
 	AppleKeyID      string   `env:"APPLE_KEY_ID"`
 	ApplePrivateKey string   `env:"APPLE_PRIVATE_KEY"`
 
-	GoogleMapsAPIKey  string        `env:"GOOGLE_MAPS_API_KEY"`
-	GoogleMapsBaseURL string        `env:"GOOGLE_MAPS_BASE_URL"`
-	PlaceFreshness    time.Duration `env:"PLACE_FRESHNESS" envDefault:"24h"`
-	PlaceRetention    time.Duration `env:"PLACE_RETENTION" envDefault:"720h"`
-	SearchMaxRounds   int           `env:"SEARCH_MAX_ROUNDS" envDefault:"4"`
+	GoogleMapsAPIKey    string        `env:"GOOGLE_MAPS_API_KEY"`
+	GoogleMapsBaseURL   string        `env:"GOOGLE_MAPS_BASE_URL"`
+	ProviderDailyBudget int           `env:"PROVIDER_DAILY_BUDGET" envDefault:"2000"`
+	PlaceFreshness      time.Duration `env:"PLACE_FRESHNESS" envDefault:"24h"`
+	PlaceRetention      time.Duration `env:"PLACE_RETENTION" envDefault:"720h"`
+	SearchMaxRounds     int           `env:"SEARCH_MAX_ROUNDS" envDefault:"4"`
 
 	S3Endpoint        string `env:"S3_ENDPOINT"`
 	S3Region          string `env:"S3_REGION" envDefault:"us-east-1"`
@@ -73,6 +75,15 @@ type Config struct {
 // Load parses environment, a map from variable name to value. Its error lists every invalid
 // variable, one a line, and never includes the value of a secret.
 func Load(environment map[string]string) (Config, error) {
+	return loadWithRules(environment, Config.evaluateRules)
+}
+
+// LoadProduction is Load with the rules that only a deployment must satisfy.
+func LoadProduction(environment map[string]string) (Config, error) {
+	return loadWithRules(environment, Config.evaluateProductionRules)
+}
+
+func loadWithRules(environment map[string]string, evaluateRules func(Config) []rule) (Config, error) {
 	var config Config
 	parseErr := env.ParseWithOptions(&config, env.Options{
 		Environment: environment,
@@ -80,7 +91,7 @@ func Load(environment map[string]string) (Config, error) {
 	})
 
 	problems := describeParseErrors(parseErr)
-	for _, rule := range config.evaluateRules() {
+	for _, rule := range evaluateRules(config) {
 		if !rule.isSatisfied {
 			problems[rule.variable] = rule.describeViolation(environment[rule.variable])
 		}

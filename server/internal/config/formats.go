@@ -22,6 +22,7 @@ const (
 
 var (
 	appleIDPattern     = regexp.MustCompile(`^[A-Z0-9]{10}$`)
+	phrasePattern      = regexp.MustCompile(`^([a-z ._-]+|[A-Z ._-]+)$`)
 	fingerprintPattern = regexp.MustCompile(`^[0-9A-F]{2}(:[0-9A-F]{2}){31}$`)
 )
 

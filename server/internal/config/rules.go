@@ -7,6 +7,8 @@ import (
 	"strings"
 )
 
+const expectedSigningSecret = "at least 32 random characters, as from `openssl rand -hex 32`"
+
 // rule is the result of checking one variable.
 type rule struct {
 	variable    string
@@ -32,6 +34,7 @@ func (c Config) evaluateRules() []rule {
 		newSecretRule("REDIS_URL", isRedisURL(c.RedisURL), "a redis:// or rediss:// URL"),
 		newRule("JOB_QUEUE", c.JobQueue != "", "a queue name"),
 		newRule("LISTEN_ADDRESS", isListenAddress(c.ListenAddress), "host:port or :port"),
+		newRule("METRICS_ADDRESS", c.MetricsAddress == "" || isListenAddress(c.MetricsAddress), "host:port or :port"),
 		newRule("PUBLIC_URL", isOrigin(strings.TrimSuffix(c.PublicURL, "/")),
 			"an http or https URL without a path"),
 		newRule("RATE_LIMIT_PER_MINUTE", c.RateLimitPerMinute > 0, "a positive integer"),
@@ -39,8 +42,7 @@ func (c Config) evaluateRules() []rule {
 			"comma-separated IP addresses or CIDR ranges"),
 		newRule("CORS_ALLOWED_ORIGINS", areAllValid(c.CORSAllowedOrigins, isOriginOrWildcard),
 			"comma-separated origins, or *"),
-		newSecretRule("SIGNING_SECRET", isStrongSecret(c.SigningSecret),
-			"at least 32 random characters, as from `openssl rand -hex 32`"),
+		newSecretRule("SIGNING_SECRET", isStrongSecret(c.SigningSecret), expectedSigningSecret),
 		newRule("SUPPORT_EMAIL", c.SupportEmail == "" || isEmailAddress(c.SupportEmail), "an email address"),
 		newRule("MAX_SOCKETS", c.MaxSockets > 0, "a positive integer"),
 		newRule("MAX_SOCKETS_PER_ADDRESS", c.MaxSocketsPerAddress > 0, "a positive integer"),
@@ -53,6 +55,7 @@ func (c Config) evaluateRules() []rule {
 		newSecretRule("GOOGLE_MAPS_API_KEY", c.GoogleMapsAPIKey != "", "a Google Maps Platform key"),
 		newRule("GOOGLE_MAPS_BASE_URL", c.GoogleMapsBaseURL == "" || isHTTPURL(c.GoogleMapsBaseURL),
 			"an http or https URL"),
+		newRule("PROVIDER_DAILY_BUDGET", c.ProviderDailyBudget > 0, "a positive integer"),
 		newRule("PLACE_FRESHNESS", c.PlaceFreshness > 0, "a positive duration, such as 24h"),
 		newRule("PLACE_RETENTION", c.PlaceRetention >= c.PlaceFreshness, "a duration of at least PLACE_FRESHNESS, such as 720h"),
 		newRule("SEARCH_MAX_ROUNDS", c.SearchMaxRounds > 0, "a positive integer"),
@@ -74,6 +77,13 @@ func (c Config) evaluateRules() []rule {
 		newRule("APP_STORE_URL", c.AppStoreURL == "" || isHTTPURL(c.AppStoreURL), "an http or https URL"),
 		newRule("PLAY_STORE_URL", c.PlayStoreURL == "" || isHTTPURL(c.PlayStoreURL), "an http or https URL"),
 	}
+}
+
+// evaluateProductionRules also refuses a phrase as the secret. Placeholders have that form, and so
+// do the secrets of development and tests, which are public.
+func (c Config) evaluateProductionRules() []rule {
+	return append(c.evaluateRules(),
+		newSecretRule("SIGNING_SECRET", !phrasePattern.MatchString(c.SigningSecret), expectedSigningSecret))
 }
 
 func (r rule) describeViolation(value string) string {

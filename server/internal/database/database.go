@@ -2,12 +2,15 @@
 package database
 
 import (
+	"cmp"
 	"context"
 	"database/sql"
 	"errors"
 	"fmt"
 	"time"
 
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
 	"gorm.io/gorm/logger"
@@ -20,10 +23,13 @@ const (
 
 // Connect returns a pool of at most maxConnections, after checking that PostgreSQL answers.
 func Connect(ctx context.Context, databaseURL string, maxConnections int) (*sql.DB, error) {
-	pool, err := sql.Open("pgx", databaseURL)
+	config, err := pgx.ParseConfig(databaseURL)
 	if err != nil {
-		return nil, fmt.Errorf("open connection pool: %w", err)
+		return nil, fmt.Errorf("parse databaseURL: %w", err)
 	}
+	// The pool also connects in the background, where no request's deadline applies.
+	config.ConnectTimeout = cmp.Or(config.ConnectTimeout, connectTimeout)
+	pool := stdlib.OpenDB(*config)
 	pool.SetMaxOpenConns(maxConnections)
 	pool.SetMaxIdleConns(maxConnections)
 	pool.SetConnMaxIdleTime(connectionMaxIdleTime)

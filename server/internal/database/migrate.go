@@ -2,6 +2,8 @@ package database
 
 import (
 	"context"
+	"database/sql"
+	"errors"
 	"fmt"
 
 	"github.com/pressly/goose/v3"
@@ -34,4 +36,21 @@ func Migrate(ctx context.Context, databaseURL string) (int, error) {
 		return 0, fmt.Errorf("apply migrations: %w", err)
 	}
 	return len(applied), nil
+}
+
+// CheckSchema fails if a migration of this release is pending. It accepts a newer schema, which the
+// previous release serves during a deployment.
+func CheckSchema(ctx context.Context, pool *sql.DB) error {
+	provider, err := goose.NewProvider(goose.DialectPostgres, pool, migrations.Files)
+	if err != nil {
+		return fmt.Errorf("load migrations: %w", err)
+	}
+	hasPending, err := provider.HasPending(ctx)
+	if err != nil {
+		return fmt.Errorf("read schema version: %w", err)
+	}
+	if hasPending {
+		return errors.New("the database has pending migrations: run `sumac migrate` first")
+	}
+	return nil
 }

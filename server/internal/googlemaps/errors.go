@@ -13,10 +13,12 @@ var (
 	ErrNotFound = errors.New("place id not found")
 	// ErrPhotoExpired means that Google refused the photo name. Place Details returns a new one.
 	ErrPhotoExpired = errors.New("photo name expired")
-	// ErrUnavailable is every other failure: network, timeout, key, quota or malformed response.
+	// ErrUnavailable is every other failure: network, timeout, key, quota, malformed response, an
+	// open circuit breaker or an exhausted budget.
 	ErrUnavailable = errors.New("provider unavailable")
 
 	errMalformedResponse = errors.New("malformed response body")
+	errRejectedRequest   = errors.New("request rejected")
 )
 
 // apiFailure is the error member of Google's error body.
@@ -37,9 +39,9 @@ func (f apiFailure) findReason() string {
 	return ""
 }
 
-// isUnknownResource reports whether Google rejected the identifier in the request's path.
+// isRejectedValue reports whether Google rejected a value of the request, such as the id in its path.
 // A bad key is INVALID_ARGUMENT too, but carries a reason and names the key in its message.
-func (f apiFailure) isUnknownResource() bool {
+func (f apiFailure) isRejectedValue() bool {
 	if f.findReason() != "" || strings.Contains(f.Message, "API key") {
 		return false
 	}
@@ -55,11 +57,15 @@ func classifyFailure(request apiRequest, response httpResponse) error {
 	if json.Unmarshal(response.body, &body) != nil {
 		return newUnavailableError(request.operation, fmt.Errorf("HTTP %d", response.statusCode))
 	}
-	if request.unknownResourceErr != nil && body.Failure.isUnknownResource() {
+	cause := fmt.Errorf("HTTP %d, status %q, reason %q", response.statusCode, body.Failure.Status, body.Failure.findReason())
+	switch {
+	case !body.Failure.isRejectedValue():
+		return newUnavailableError(request.operation, cause)
+	case request.unknownResourceErr != nil:
 		return fmt.Errorf("googlemaps %s: %w", request.operation, request.unknownResourceErr)
+	default:
+		return newUnavailableError(request.operation, fmt.Errorf("%w: %w", errRejectedRequest, cause))
 	}
-	return newUnavailableError(request.operation, fmt.Errorf("HTTP %d, status %q, reason %q",
-		response.statusCode, body.Failure.Status, body.Failure.findReason()))
 }
 
 // newUnavailableError wraps cause in ErrUnavailable, without the URL that a url.Error prints.

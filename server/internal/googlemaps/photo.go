@@ -9,6 +9,8 @@ import (
 	"strings"
 )
 
+const photoOperation = "photo"
+
 // Image is a downloaded photo. ContentType always starts with "image/".
 type Image struct {
 	ContentType string
@@ -17,11 +19,21 @@ type Image struct {
 
 // DownloadPhoto returns the photo with photoName, scaled down to maxWidthPx, or ErrPhotoExpired.
 func (c *Client) DownloadPhoto(ctx context.Context, photoName string, maxWidthPx int) (Image, error) {
+	var image Image
+	// One guard covers both requests, so that a failing image host also stops the billed one.
+	err := c.guardCall(ctx, photoOperation, func() (err error) {
+		image, err = c.fetchPhoto(ctx, photoName, maxWidthPx)
+		return err
+	})
+	return image, err
+}
+
+func (c *Client) fetchPhoto(ctx context.Context, photoName string, maxWidthPx int) (Image, error) {
 	var media struct {
 		PhotoURI string `json:"photoUri"`
 	}
-	err := c.callAPI(ctx, apiRequest{
-		operation:          "photo",
+	err := c.fetchJSON(ctx, apiRequest{
+		operation:          photoOperation,
 		origin:             placesOrigin,
 		path:               "/v1/" + photoName + "/media",
 		query:              url.Values{"maxWidthPx": {strconv.Itoa(maxWidthPx)}, "skipHttpRedirect": {"true"}},

@@ -12,6 +12,7 @@ import (
 	"sumac/internal/apigen"
 	"sumac/internal/billing"
 	"sumac/internal/city"
+	"sumac/internal/database"
 	"sumac/internal/dinerphoto"
 	"sumac/internal/favorite"
 	"sumac/internal/googlemaps"
@@ -35,7 +36,7 @@ var (
 	errDatabaseUnavailable = errors.New("database is unavailable")
 )
 
-// errorMappings gives the response to each domain error. Any other error is a 500.
+// errorMappings gives the response to each domain error.
 var errorMappings = []struct {
 	err    error
 	status int
@@ -82,6 +83,9 @@ func mapError(err error) (int, apigen.Error) {
 			err = mapping.err
 		}
 		return mapping.status, apigen.Error{Code: mapping.code, Message: err.Error()}
+	}
+	if database.IsUnavailable(err) {
+		return mapError(errDatabaseUnavailable)
 	}
 	return http.StatusInternalServerError,
 		apigen.Error{Code: apigen.ErrorCodeInternalError, Message: "internal server error"}

@@ -24,6 +24,7 @@ import (
 	"sumac/internal/favorite"
 	"sumac/internal/job"
 	"sumac/internal/live"
+	"sumac/internal/metrics"
 	"sumac/internal/photo"
 	"sumac/internal/place"
 	"sumac/internal/preference"
@@ -45,6 +46,7 @@ type Dependencies struct {
 	Directions     *directions.Service
 	Favorites      *favorite.Store
 	Jobs           *job.Queue
+	Metrics        *metrics.Registry
 	ModerationSite *web.ModerationSite
 	Notifier       *live.Notifier
 	Photos         *photo.Service
@@ -83,6 +85,7 @@ func NewRouter(settings config.Config, dependencies Dependencies) (*gin.Engine, 
 
 	router.Use(
 		newRequestLogger(dependencies.Logger),
+		newLatencyRecorder(dependencies.Metrics),
 		gzip.Gzip(gzip.BestSpeed, gzip.WithExcludedPathsRegexs([]string{photoPathSegment, "^" + livePath})),
 		gin.CustomRecoveryWithWriter(nil, abortWithPanic),
 		setDefaultHeaders,

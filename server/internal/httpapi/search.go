@@ -21,6 +21,7 @@ func (h *handler) SearchPlaces(
 	if err != nil {
 		return nil, err
 	}
+	h.Metrics.RecordSearch(result)
 	return apigen.SearchPlaces200JSONResponse{
 		Places:       h.buildNearbyPlaces(result.Matches),
 		RadiusM:      int(query.Area.RadiusM),

@@ -88,6 +88,13 @@ func (s *Server) ServeSocket(writer http.ResponseWriter, request *http.Request, 
 	return nil
 }
 
+// CountSockets returns the number of open sockets.
+func (s *Server) CountSockets() int {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	return s.socketCount
+}
+
 // Close closes every socket and waits for them. http.Server.Shutdown does neither.
 func (s *Server) Close() {
 	s.mutex.Lock()

@@ -37,6 +37,8 @@ type Config struct {
 // Result is the answer to a search. Concurrent callers share Matches and must not modify it.
 type Result struct {
 	Matches []place.Match
+	// IsCached means that the cache answered without a provider call.
+	IsCached bool
 	// IsStale means that the provider failed, and Matches holds cached places of any age.
 	IsStale bool
 	// IsPartial means that coverage still has gaps. Repeating the search continues to fill them.
@@ -113,7 +115,8 @@ func (s *Service) runRounds(ctx context.Context, query place.Query) (Result, err
 		case hasTime && len(cached.staleMatches) > 0 && roundCount <= s.config.MaxRounds:
 			err = s.refreshPlaces(budgetCtx, cached.staleMatches)
 		default:
-			return Result{Matches: cached.matches, IsPartial: len(requests) > 0 || len(cached.staleMatches) > 0}, nil
+			isPartial := len(requests) > 0 || len(cached.staleMatches) > 0
+			return Result{Matches: cached.matches, IsCached: roundCount == 0, IsPartial: isPartial}, nil
 		}
 		if err != nil && !isBudgetError(err) {
 			return Result{}, err

@@ -8,6 +8,7 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"sumac/internal/config"
+	"sumac/internal/database"
 	"sumac/internal/dinerphoto"
 	"sumac/internal/imagefile"
 	"sumac/internal/moderation"
@@ -96,6 +97,9 @@ func refuseCrossOriginRequest(c *gin.Context) {
 }
 
 func abortWithErrorPage(c *gin.Context, status int, err error) {
+	if database.IsUnavailable(err) {
+		status = http.StatusServiceUnavailable
+	}
 	_ = c.Error(err)
 	c.Abort()
 	renderPage(c, status, moderationErrorPage, gin.H{"IsCrossOrigin": status == http.StatusForbidden})

@@ -8,6 +8,7 @@ import (
 
 	"github.com/gin-gonic/gin"
 
+	"sumac/internal/database"
 	"sumac/internal/googlemaps"
 	"sumac/internal/place"
 )
@@ -51,7 +52,7 @@ func (s *Site) servePlacePage(c *gin.Context) {
 		renderPage(c, http.StatusOK, placePage, s.buildPlaceView(source))
 	case errors.Is(err, place.ErrNotFound):
 		s.renderPlaceNotFound(c)
-	case errors.Is(err, googlemaps.ErrUnavailable):
+	case errors.Is(err, googlemaps.ErrUnavailable), database.IsUnavailable(err):
 		renderPlaceError(c, http.StatusServiceUnavailable, err)
 	default:
 		renderPlaceError(c, http.StatusInternalServerError, err)
