@@ -61,9 +61,15 @@ func (c Client) Get(tb testing.TB, target string) Response {
 	return c.Send(tb, http.MethodGet, target, nil)
 }
 
-// Send sends a request with the device's token. body is nil, a string to send as it is, or a value
-// to encode as JSON.
+// Send sends the request that BuildRequest returns.
 func (c Client) Send(tb testing.TB, method, target string, body any) Response {
+	tb.Helper()
+	return c.Server.Send(tb, c.BuildRequest(tb, method, target, body))
+}
+
+// BuildRequest returns a request with the device's token. body is nil, a string to send as it is,
+// or a value to encode as JSON.
+func (c Client) BuildRequest(tb testing.TB, method, target string, body any) *http.Request {
 	tb.Helper()
 	request := NewRequest(tb, method, target, nil)
 	if c.SessionToken != "" {
@@ -73,7 +79,7 @@ func (c Client) Send(tb testing.TB, method, target string, body any) Response {
 		request.Header.Set("Content-Type", "application/json")
 		request.Body = io.NopCloser(bytes.NewReader(encodeBody(tb, body)))
 	}
-	return c.Server.Send(tb, request)
+	return request
 }
 
 // RedeemReceipt sends receipt, requires a 200 and returns the entitlement.

@@ -1,6 +1,7 @@
 package apitest
 
 import (
+	"regexp"
 	"strings"
 	"sync"
 	"testing"
@@ -34,4 +35,13 @@ func (b *LogBuffer) WaitForText(tb testing.TB, text string) {
 	tb.Helper()
 	require.Eventually(tb, func() bool { return strings.Contains(b.String(), text) },
 		WaitTimeout, 5*time.Millisecond, "log lacks %q", text)
+}
+
+// WaitForOrigin waits for the record with message, and returns the HTTP origin of its loopback address.
+func (b *LogBuffer) WaitForOrigin(tb testing.TB, message string) string {
+	tb.Helper()
+	b.WaitForText(tb, message)
+	match := regexp.MustCompile(regexp.QuoteMeta(message) + `.*(127\.0\.0\.1:\d+)`).FindStringSubmatch(b.String())
+	require.NotNil(tb, match, "record %q has no loopback address", message)
+	return "http://" + match[1]
 }

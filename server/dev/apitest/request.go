@@ -2,8 +2,11 @@ package apitest
 
 import (
 	"encoding/json"
+	"io"
 	"net/http"
 	"net/http/httptest"
+	"net/url"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -32,6 +35,27 @@ func NewRequest(tb testing.TB, method, target string, headers map[string]string)
 		request.Header.Set(name, value)
 	}
 	return request
+}
+
+// NewFormRequest returns a POST request with form as its body, for Send.
+func NewFormRequest(tb testing.TB, target string, form url.Values) *http.Request {
+	tb.Helper()
+	request := NewRequest(tb, http.MethodPost, target, map[string]string{"Content-Type": "application/x-www-form-urlencoded"})
+	request.Body = io.NopCloser(strings.NewReader(form.Encode()))
+	return request
+}
+
+// FetchURL sends a GET request over TCP, to a listener that the test started.
+func FetchURL(tb testing.TB, targetURL string) Response {
+	tb.Helper()
+	request, err := http.NewRequestWithContext(tb.Context(), http.MethodGet, targetURL, nil)
+	require.NoError(tb, err)
+	response, err := http.DefaultClient.Do(request)
+	require.NoError(tb, err)
+	defer response.Body.Close()
+	body, err := io.ReadAll(response.Body)
+	require.NoError(tb, err)
+	return Response{Status: response.StatusCode, Header: response.Header, Body: string(body)}
 }
 
 // Send passes request to the router. It fails the test if the response violates openapi.yaml.

@@ -35,6 +35,7 @@ func TestLoadAppliesDefaults(t *testing.T) {
 	assert.Equal(t, ":8080", settings.ListenAddress)
 	assert.Equal(t, 24*time.Hour, settings.PlaceFreshness)
 	assert.Equal(t, 4, settings.SearchMaxRounds)
+	assert.Equal(t, 2000, settings.ProviderDailyBudget)
 	assert.Empty(t, settings.TrustedProxies)
 	assert.Empty(t, settings.CORSAllowedOrigins)
 }
@@ -55,6 +56,8 @@ func TestLoadNamesTheVariableAndItsValue(t *testing.T) {
 	for variable, value := range map[string]string{
 		"DATABASE_MAX_CONNECTIONS":  "0",
 		"LISTEN_ADDRESS":            "8080",
+		"METRICS_ADDRESS":           "9464",
+		"PROVIDER_DAILY_BUDGET":     "0",
 		"PUBLIC_URL":                "https://sumac.example/api",
 		"RATE_LIMIT_PER_MINUTE":     "-1",
 		"TRUSTED_PROXIES":           "10.0.0.0/8,proxy",

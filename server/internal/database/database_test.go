@@ -44,3 +44,12 @@ func TestConnectFailsWhenPostgreSQLIsUnreachable(t *testing.T) {
 
 	assert.ErrorContains(t, err, "connect to PostgreSQL")
 }
+
+func TestSchemaOfALaterReleaseIsAccepted(t *testing.T) {
+	db := databasetest.Open(t)
+	require.NoError(t, db.Exec("insert into goose_db_version (version_id, is_applied) values (99999, true)").Error)
+	pool, err := db.DB()
+	require.NoError(t, err)
+
+	assert.NoError(t, database.CheckSchema(t.Context(), pool))
+}

@@ -1,11 +1,9 @@
 package moderation_test
 
 import (
-	"io"
 	"net/http"
 	"net/url"
 	"regexp"
-	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -32,9 +30,7 @@ func (f fixture) createModerator(t *testing.T, email string) {
 
 func buildSignInRequest(t *testing.T, email, password string) *http.Request {
 	t.Helper()
-	request := apitest.NewRequest(t, http.MethodPost, signInPath, map[string]string{"Content-Type": "application/x-www-form-urlencoded"})
-	request.Body = io.NopCloser(strings.NewReader(url.Values{"email": {email}, "password": {password}}.Encode()))
-	return request
+	return apitest.NewFormRequest(t, signInPath, url.Values{"email": {email}, "password": {password}})
 }
 
 // signInModerator creates the moderator and returns their browser.

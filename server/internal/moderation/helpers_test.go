@@ -2,10 +2,7 @@
 package moderation_test
 
 import (
-	"bytes"
-	"io"
 	"maps"
-	"mime/multipart"
 	"net/http"
 	"testing"
 	"time"
@@ -21,9 +18,8 @@ import (
 )
 
 const (
-	day        = 24 * time.Hour
-	placePath  = "/places/" + apitest.PlaceID
-	uploadPath = placePath + "/diner-photos"
+	day       = 24 * time.Hour
+	placePath = "/places/" + apitest.PlaceID
 )
 
 // fixture is a server with one place, one signed-in diner, and its own queue on a real Redis.
@@ -79,29 +75,9 @@ func buildDistinctFile(t *testing.T, index int) []byte {
 	return imagetest.BuildFile(t, imaging.PNG, 8+index, 8)
 }
 
-func (f fixture) buildUploadRequest(t *testing.T, kind string, files ...[]byte) *http.Request {
-	t.Helper()
-	var body bytes.Buffer
-	form := multipart.NewWriter(&body)
-	for _, file := range files {
-		part, err := form.CreateFormFile("photo", "photo.jpg")
-		require.NoError(t, err)
-		_, err = part.Write(file)
-		require.NoError(t, err)
-	}
-	require.NoError(t, form.WriteField("kind", kind))
-	require.NoError(t, form.Close())
-
-	request := apitest.NewRequest(t, http.MethodPost, uploadPath, map[string]string{
-		"Authorization": "Bearer " + f.diner.SessionToken, "Content-Type": form.FormDataContentType(),
-	})
-	request.Body = io.NopCloser(&body)
-	return request
-}
-
 func (f fixture) sendUpload(t *testing.T, file []byte) apitest.Response {
 	t.Helper()
-	return f.Send(t, f.buildUploadRequest(t, "menu", file))
+	return f.Send(t, f.diner.BuildUploadRequest(t, "menu", file))
 }
 
 func requirePhotoID(t *testing.T, response apitest.Response) string {

@@ -91,7 +91,7 @@ func TestUndecodablePhotoIsDeletedWithoutReview(t *testing.T) {
 
 func TestPlaceListsTheLatestTenPhotosOfEachKind(t *testing.T) {
 	server := startWithoutWorker(t, nil)
-	certificateID := requirePhotoID(t, server.Send(t, server.buildUploadRequest(t, "certificate", buildDistinctFile(t, 0))))
+	certificateID := requirePhotoID(t, server.Send(t, server.diner.BuildUploadRequest(t, "certificate", buildDistinctFile(t, 0))))
 	newestFirst := []string{certificateID}
 	for index := range 11 {
 		server.Clock.Advance(3 * time.Hour)

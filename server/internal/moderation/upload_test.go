@@ -62,7 +62,7 @@ func TestFileOfExactlyTheLimitIsAccepted(t *testing.T) {
 func TestUploadIsNeverHeldInMemory(t *testing.T) {
 	server := apitest.StartServerWithPlace(t)
 	file := imagetest.PadFile(imagetest.BuildCameraJPEG(t), maxPhotoBytes)
-	request := fixture{Server: server, diner: server.SignIn(t, "diner")}.buildUploadRequest(t, "menu", file)
+	request := server.SignIn(t, "diner").BuildUploadRequest(t, "menu", file)
 	var before, after runtime.MemStats
 
 	runtime.ReadMemStats(&before)
@@ -75,14 +75,14 @@ func TestUploadIsNeverHeldInMemory(t *testing.T) {
 func TestMalformedFormIsAnInvalidRequest(t *testing.T) {
 	server := startWithoutWorker(t, nil)
 	file := imagetest.BuildCameraJPEG(t)
-	interrupted := server.buildUploadRequest(t, "menu", file)
+	interrupted := server.diner.BuildUploadRequest(t, "menu", file)
 	interrupted.Body = io.NopCloser(io.LimitReader(interrupted.Body, 400))
-	mislabelled := server.buildUploadRequest(t, "menu", file)
+	mislabelled := server.diner.BuildUploadRequest(t, "menu", file)
 	mislabelled.Header.Set("Content-Type", "application/json")
 	for name, request := range map[string]*http.Request{
-		"unknown kind":     server.buildUploadRequest(t, "selfie", file),
-		"no file":          server.buildUploadRequest(t, "menu"),
-		"two files":        server.buildUploadRequest(t, "menu", file, file),
+		"unknown kind":     server.diner.BuildUploadRequest(t, "selfie", file),
+		"no file":          server.diner.BuildUploadRequest(t, "menu"),
+		"two files":        server.diner.BuildUploadRequest(t, "menu", file, file),
 		"interrupted body": interrupted,
 		"not multipart":    mislabelled,
 	} {
@@ -94,7 +94,7 @@ func TestMalformedFormIsAnInvalidRequest(t *testing.T) {
 
 func TestUploadRequiresASession(t *testing.T) {
 	server := startWithoutWorker(t, nil)
-	request := server.buildUploadRequest(t, "menu", imagetest.BuildCameraJPEG(t))
+	request := server.diner.BuildUploadRequest(t, "menu", imagetest.BuildCameraJPEG(t))
 	request.Header.Del("Authorization")
 
 	apitest.RequireError(t, server.Send(t, request), http.StatusUnauthorized, apigen.ErrorCodeUnauthorized)
@@ -135,7 +135,7 @@ func TestConcurrentUploadsCannotExceedTheDailyLimit(t *testing.T) {
 	server := startWithoutWorker(t, nil)
 	var uploads sync.WaitGroup
 	for index := range 2 * maxDailyUploadCount {
-		request := server.buildUploadRequest(t, "menu", buildDistinctFile(t, index))
+		request := server.diner.BuildUploadRequest(t, "menu", buildDistinctFile(t, index))
 		uploads.Go(func() { server.Send(t, request) })
 	}
 	uploads.Wait()
