@@ -9,6 +9,7 @@ databaseUrl.pathname = `sumac_e2e_${SERVER_PORT}`;
 module.exports = defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e/tests' },
+    { name: 'bench', testDir: 'e2e/bench', workers: 1 },
     { name: 'screenshots', testDir: 'e2e/screenshots' },
   ],
   fullyParallel: true,

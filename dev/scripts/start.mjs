@@ -1,14 +1,9 @@
 // Starts the dev server, the bundler for phones and the browser preview, and stops them together.
-import { resolve } from 'node:path';
-
 import { concurrently } from 'concurrently';
 
-const env = { EXPO_OFFLINE: '1' };
+import { serverArguments } from './serverArguments.mjs';
 
-// The server runs in server/, and a relative path is meant from the current directory.
-const serverArguments = process.argv
-  .slice(2)
-  .map((value, index, values) => (values[index - 1] === '-places-file' ? resolve(value) : value));
+const env = { EXPO_OFFLINE: '1' };
 
 const { result } = concurrently(
   [

@@ -1,4 +1,5 @@
 import { getControl, pressControl } from './controls';
+import { SERVER_URL } from '../support/addresses';
 
 export function pressHeart(page, name) {
   return pressControl(page, `Save ${name}`, 'checkbox');
@@ -21,4 +22,23 @@ export async function swipeRow(page, name) {
   await page.mouse.down();
   await page.mouse.move(x + width / 2 - 100, y + height / 2, { steps: 10 });
   await page.mouse.up();
+}
+
+/** Saves `count` copies of `place` to the signed-in account, as another device would. */
+export async function addAccountFavorites(page, count, place) {
+  await page.route(`${SERVER_URL}/places/lookup`, (route) => {
+    const { placeIds } = route.request().postDataJSON();
+    const cards = placeIds.map((placeId) => ({ ...place, placeId, name: placeId }));
+    return route.fulfill({ json: { places: cards, retiredPlaceIds: [] } });
+  });
+
+  const token = await page.evaluate(() => localStorage.getItem('dev.sessionToken'));
+  const favorites = Array.from({ length: count }, (_, index) => ({
+    placeId: `place-${index}`,
+    updatedAt: new Date(Date.UTC(2027, 0) - index),
+  }));
+  await page.request.put(`${SERVER_URL}/me/favorites`, {
+    headers: { Authorization: `Bearer ${token}` },
+    data: { favorites },
+  });
 }

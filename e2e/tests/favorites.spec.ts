@@ -3,7 +3,6 @@ import { getControl, pressControl } from '../flows/controls';
 import { openExplore } from '../flows/explore';
 import { addToNewTrip, getFavoriteRow, pressHeart, swipeRow } from '../flows/favorites';
 import { setOnline } from '../flows/network';
-import { SERVER_URL } from '../support/addresses';
 import { expect, test } from '../support/test';
 
 /** Signs both devices in to one new account, and returns the name of the nearest place. */
@@ -70,28 +69,12 @@ test('a swipe removes a favorite, and Undo brings it back', async ({ page }) => 
   await expect(getFavoriteRow(page, name)).toBeVisible();
 });
 
-test('1,000 favorites sync, and scroll to the end with few rows mounted', async ({
-  page,
-  request,
-}) => {
+test('1,000 favorites sync, and scroll to the end with few rows mounted', async ({ page }) => {
   const { places } = await openExplore(page);
-  await page.route(`${SERVER_URL}/places/lookup`, (route) => {
-    const { placeIds } = route.request().postDataJSON();
-    const cards = placeIds.map((placeId) => ({ ...places[0], placeId, name: placeId }));
-    return route.fulfill({ json: { places: cards, retiredPlaceIds: [] } });
-  });
   await signIn(page);
   await openTab(page, 'Favorites');
 
-  const token = await page.evaluate(() => localStorage.getItem('dev.sessionToken'));
-  const favorites = Array.from({ length: 1_000 }, (_, index) => ({
-    placeId: `place-${index}`,
-    updatedAt: new Date(Date.UTC(2027, 0) - index),
-  }));
-  await request.put(`${SERVER_URL}/me/favorites`, {
-    headers: { Authorization: `Bearer ${token}` },
-    data: { favorites },
-  });
+  await addAccountFavorites(page, 1_000, places[0]);
 
   await expect(async () => {
     await page
