@@ -7,7 +7,7 @@ import (
 	"strings"
 )
 
-const expectedSigningSecret = "at least 32 random characters, as from `openssl rand -hex 32`"
+const expectedRandomValue = "at least 32 random characters, as from `openssl rand -hex 32`"
 
 // rule is the result of checking one variable.
 type rule struct {
@@ -42,7 +42,7 @@ func (c Config) evaluateRules() []rule {
 			"comma-separated IP addresses or CIDR ranges"),
 		newRule("CORS_ALLOWED_ORIGINS", areAllValid(c.CORSAllowedOrigins, isOriginOrWildcard),
 			"comma-separated origins, or *"),
-		newSecretRule("SIGNING_SECRET", isStrongSecret(c.SigningSecret), expectedSigningSecret),
+		newSecretRule("SIGNING_SECRET", isStrongSecret(c.SigningSecret), expectedRandomValue),
 		newRule("SUPPORT_EMAIL", c.SupportEmail == "" || isEmailAddress(c.SupportEmail), "an email address"),
 		newRule("MAX_SOCKETS", c.MaxSockets > 0, "a positive integer"),
 		newRule("MAX_SOCKETS_PER_ADDRESS", c.MaxSocketsPerAddress > 0, "a positive integer"),
@@ -83,7 +83,7 @@ func (c Config) evaluateRules() []rule {
 // do the secrets of development and tests, which are public.
 func (c Config) evaluateProductionRules() []rule {
 	return append(c.evaluateRules(),
-		newSecretRule("SIGNING_SECRET", !phrasePattern.MatchString(c.SigningSecret), expectedSigningSecret))
+		newSecretRule("SIGNING_SECRET", !phrasePattern.MatchString(c.SigningSecret), expectedRandomValue))
 }
 
 func (r rule) describeViolation(value string) string {
