@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import ClusteredMapView from 'react-native-map-clustering';
 import type NativeMapView from 'react-native-maps';
 import { PROVIDER_GOOGLE } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { GOOGLE_MAP_STYLES } from '@/lib/theme/mapStyles';
 import { useThemeName } from '@/lib/theme/useColors';
@@ -32,6 +33,7 @@ export function DeviceMapView({
   onGestureEnd,
 }: MapViewProps) {
   const themeName = useThemeName();
+  const isMotionReduced = useReducedMotion();
   const mapRef = useRef<NativeMapView>(null);
   const [isReady, setIsReady] = useState(false);
   const [initialRegion] = useState(() =>
@@ -43,12 +45,14 @@ export function DeviceMapView({
     // Android applies a new padding with a camera move, which cancels an animation of that frame.
     const frameId = requestAnimationFrame(() => {
       const map = mapRef.current;
-      if (camera.span) map?.animateToRegion(toRegion(camera), CAMERA_ANIMATION_MS);
-      else
-        map?.animateCamera({ center: toLatLng(camera.center) }, { duration: CAMERA_ANIMATION_MS });
+      const duration = isMotionReduced ? 0 : CAMERA_ANIMATION_MS;
+      if (camera.span) map?.animateToRegion(toRegion(camera), duration);
+      // `animateCamera` replaces a duration of 0 with its default.
+      else if (isMotionReduced) map?.setCamera({ center: toLatLng(camera.center) });
+      else map?.animateCamera({ center: toLatLng(camera.center) }, { duration });
     });
     return () => cancelAnimationFrame(frameId);
-  }, [camera, isReady]);
+  }, [camera, isReady, isMotionReduced]);
 
   return (
     <ClusteredMapView
@@ -58,7 +62,7 @@ export function DeviceMapView({
       style={StyleSheet.absoluteFill}
       customMapStyle={GOOGLE_MAP_STYLES[themeName]}
       initialRegion={initialRegion}
-      // Android throws when the padding changes before its map exists.
+      // Android does not apply a padding at once if it is set before its map exists.
       mapPadding={isReady ? { ...padding, left: 0, right: 0 } : undefined}
       showsUserLocation={devicePosition !== null}
       showsMyLocationButton={false}
