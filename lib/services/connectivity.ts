@@ -1,4 +1,6 @@
-import { addEventListener, configure } from '@react-native-community/netinfo';
+import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
+
+import { subscribeToForeground } from '@/lib/utils/foreground';
 
 export interface Connectivity {
   /** Calls `listener` with the current state and on every change. Returns the unsubscriber. */
@@ -9,6 +11,14 @@ export const deviceConnectivity: Connectivity = {
   subscribe(listener) {
     // The reachability check polls a third-party host, and says nothing about our server.
     configure({ reachabilityShouldRun: () => false });
-    return addEventListener((state) => listener(state.isConnected !== false));
+    const unsubscribeFromNetwork = addEventListener((state) =>
+      listener(state.isConnected !== false),
+    );
+    // iOS reports no change that happened while the app was in the background.
+    const unsubscribeFromForeground = subscribeToForeground(() => void refresh());
+    return () => {
+      unsubscribeFromNetwork();
+      unsubscribeFromForeground();
+    };
   },
 };
