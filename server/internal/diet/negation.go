@@ -44,7 +44,7 @@ func (m mention) isNegatedBy(tokens tokenSequence) bool {
 // describesOtherPlace is true for "next to a halal grill" and "near a cafe with halal food", and
 // false for "near the station, with halal food".
 func (m mention) describesOtherPlace() bool {
-	clause := m.before.takeUntil(roleContrast)
+	clause := m.before.takeUntil(roleContrast, roleDemonstrative)
 	if !clause.containsRole(roleOtherPlace) {
 		return false
 	}

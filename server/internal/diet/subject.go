@@ -8,7 +8,7 @@ const maxUnknownWordCount = 2
 // describesPlaceOrFood reports whether the term is attached to a noun known to mean the place or its
 // food. An unknown noun gives false, so "vegan candles" needs no entry in a vocabulary.
 func (m mention) describesPlaceOrFood() bool {
-	if m.before.startsWith(roleProduct, roleUnrelated) {
+	if m.before.startsWith(roleProduct, roleUnrelated) || m.hasUnknownRelation() {
 		return false
 	}
 	nouns := m.after.skipWhile(roleUnknown, roleModifier)
@@ -16,6 +16,14 @@ func (m mention) describesPlaceOrFood() bool {
 		return m.describesFollowingNoun(nouns)
 	}
 	return m.describesPrecedingNoun()
+}
+
+// hasUnknownRelation reports whether the term's noun phrase is the object of a word that is not known
+// to mean offering. It is true for "ditched its vegan menu" and "modelled on a kosher deli", and false
+// for "has a vegan menu".
+func (m mention) hasUnknownRelation() bool {
+	rest := m.before.skipWhile(roleUnknown, roleModifier)
+	return rest.startsWith(roleDeterminer) && rest[1:].startsWith(roleUnknown, roleBoundary)
 }
 
 // describesProduct is true for the titles "Kosher Salt" and "Bière sans gluten".
@@ -37,7 +45,8 @@ func (m mention) describesFollowingNoun(nouns tokenSequence) bool {
 		return true
 	}
 	// A generic noun means whatever stands beside it: "a kosher selection of wines".
-	return !rest.skipWhile(roleBoundary).startsWith(roleProduct) && !followsProduct(m.before)
+	return !rest.skipWhile(roleBoundary, roleDeterminer, roleDemonstrative).startsWith(roleProduct) &&
+		!followsProduct(m.before)
 }
 
 // describesPrecedingNoun handles a term that follows its noun, or has none.

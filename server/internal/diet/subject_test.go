@@ -80,3 +80,40 @@ func TestSummaryAboutAnotherPlaceOrPersonGivesNoSignal(t *testing.T) {
 func TestSummaryNeverGivesAlcoholFree(t *testing.T) {
 	assertNoDiets(t, detectInSummary, "Bar with alcohol-free cocktails.", "Alcohol-free restaurant.")
 }
+
+func TestSummaryStatesDietOfSpecialisedPlaceOrDish(t *testing.T) {
+	assertDiets(t, detectInSummary, map[string][]Diet{
+		"Certified kosher dairy cafe with pastas & fish.": {Kosher},
+		"Vegan ice cream shop.":                           {Vegan},
+		"Halal smokehouse for brisket & ribs.":            {Halal},
+		"Pizzeria with gluten-free crusts available.":     {GlutenFree},
+		"Burgers, including vegan and gluten-free ones.":  {Vegan, GlutenFree},
+		"Halal Korean-style BBQ.":                         {Halal},
+	})
+}
+
+func TestSummaryStatesDietOfWhatThePlaceIsOrOffers(t *testing.T) {
+	assertDiets(t, detectInSummary, map[string][]Diet{
+		"Serves gluten-free options.":                           {GlutenFree},
+		"Offers kosher food":                                    {Kosher},
+		"We are 100% vegan.":                                    {Vegan},
+		"Has a separate gluten-free menu.":                      {GlutenFree},
+		"Known for its halal fried chicken.":                    {Halal},
+		"Sagar is a vegetarian restaurant.":                     {Vegetarian},
+		"Falafel served in a simple kosher eatery.":             {Kosher},
+		"Set in a former bank, this kosher steakhouse is busy.": {Kosher},
+	})
+}
+
+func TestObjectOfAnotherRelationGivesNoSignal(t *testing.T) {
+	assertNoDiets(t, detectInSummary,
+		"Ditched its vegan menu for steak.",
+		"Began as a kosher deli in 1920.",
+		"Modeled on a kosher deli.",
+		"Working on a gluten-free menu.",
+		"Bar attached to a popular vegan restaurant.",
+		"Diner housed in an old kosher bakery.",
+		"Chicken raised on a vegetarian diet.",
+		"A pork-filled take on halal cart platters.",
+		"Guests may bring kosher food.")
+}

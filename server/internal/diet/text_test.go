@@ -75,9 +75,16 @@ func TestNameWithUnrelatedMeaningGivesNoSignal(t *testing.T) {
 
 func TestNegatedNameGivesNoSignal(t *testing.T) {
 	assertNoDiets(t, detectInName,
-		"Non-Vegetarian Grill", "Golden Wok (Non Halal)", "Non–Halal Kitchen", "Not Kosher Deli", "Un-Kosher Deli", "Almost Vegan",
+		"Non-Vegetarian Grill", "Non. Veg Hotel",
+		"Golden Wok (Non Halal)", "Non–Halal Kitchen", "Not Kosher Deli", "Un-Kosher Deli", "Almost Vegan",
 		"Kosher-Style Deli", "Kosher Style Deli", "Kosher–Style Deli", "Kosher (Style) Deli", "Vegan-ish", "Halal-Friendly Hotel Cafe",
 		"非ハラール食堂", "ヴィーガン風カフェ", "مطعم غير نباتي")
+}
+
+func TestNameNegatedInAnotherLanguageGivesNoSignal(t *testing.T) {
+	assertNoDiets(t, detectInName,
+		"Bakmi Ahong (Tidak Halal)", "Bakso Solo Bukan Halal", "Kedai Kopi Tak Halal", "Döner Haus (nicht halal)",
+		"Snackbar Niet Halal", "Churrasco Não Vegan")
 }
 
 func TestDenialInSummaryCancelsName(t *testing.T) {

@@ -19,12 +19,14 @@ const (
 	roleUnrelated // Another business, a person or an amenity: "butcher", "chef".
 
 	// Words that give a sentence its structure.
-	roleModifier    // Can stand between a term and its noun: "certified", "Indian", "is".
-	roleConjunction // Joins list items: "and".
-	roleSeparator   // Punctuation inside a sentence.
-	roleConnector   // Links a place to what it offers: "with", "serving".
-	roleBoundary    // Any other word that ends a noun phrase: "in", "the".
-	roleContrast    // Ends the scope of an earlier negation: "but".
+	roleModifier      // Can stand between a term and its noun: "certified", "Indian", "is".
+	roleConjunction   // Joins list items: "and".
+	roleSeparator     // Punctuation inside a sentence.
+	roleConnector     // Links a place to what it offers: "with", "serving".
+	roleDeterminer    // Starts a noun phrase: "a", "its".
+	roleDemonstrative // Starts a noun phrase about the place itself: "this".
+	roleBoundary      // Any other word that ends a noun phrase: "of", "in a".
+	roleContrast      // Ends the scope of an earlier negation: "but".
 	roleSentenceEnd
 	roleQuestionEnd
 
