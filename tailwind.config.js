@@ -7,20 +7,12 @@ const toVariables = (palette) => mapEntries(palette, ([token, color]) => [`--${t
 module.exports = {
   content: ['./{app,lib}/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
-  // Each weight is its own font family, so `font-bold` selects a family.
-  corePlugins: { fontWeight: false },
   theme: {
     colors: {
       ...FIXED_COLORS,
       ...mapEntries(PALETTES.light, ([token]) => [token, `var(--${token})`]),
     },
     extend: {
-      fontFamily: {
-        regular: 'PlusJakartaSans_400Regular',
-        semibold: 'PlusJakartaSans_600SemiBold',
-        bold: 'PlusJakartaSans_700Bold',
-        extrabold: 'PlusJakartaSans_800ExtraBold',
-      },
       spacing: { gutter: '20px' },
       maxWidth: { content: '600px' },
     },

@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { BackgroundTasks } from '@/lib/components/app/BackgroundTasks';
 import { SHEET_ROUTE_OPTIONS, ToastHost } from '@/lib/components/ui';
 import { useAppReady } from '@/lib/hooks/useAppReady';
+import { useDeviceLanguage } from '@/lib/hooks/useDeviceLanguage';
 import { QueryProvider } from '@/lib/queries/QueryProvider';
 import { useNavigationTheme } from '@/lib/theme/useNavigationTheme';
 
@@ -21,6 +22,8 @@ const CAROUSEL_ROUTE_OPTIONS = { fullScreenGestureEnabled: false };
 const VIEWER_ROUTE_OPTIONS = { ...CAROUSEL_ROUTE_OPTIONS, animation: 'fade' } as const;
 
 export default function RootLayout() {
+  useDeviceLanguage();
+
   return (
     <GestureHandlerRootView>
       <ThemeProvider value={useNavigationTheme()}>

@@ -43,6 +43,7 @@ beforeEach(() => {
       shareLink: jest.fn().mockResolvedValue(undefined),
       shareText: jest.fn().mockResolvedValue(undefined),
     },
+    localization: { applyLanguage: jest.fn() },
     location: {
       hasPermission: jest.fn().mockResolvedValue(true),
       requestPermission: jest.fn().mockResolvedValue(undefined),

@@ -33,9 +33,10 @@ jest.mock('expo-crypto', () => {
     randomUUID,
   };
 });
-jest.mock('expo-localization', () => ({
-  getLocales: () => [{ languageTag: 'en-IE', languageCode: 'en', regionCode: 'IE' }],
-}));
+jest.mock('expo-localization', () => {
+  const getLocales = () => [{ languageTag: 'en-IE', languageCode: 'en', regionCode: 'IE' }];
+  return { getLocales, useLocales: jest.fn(getLocales) };
+});
 // Jest performs no layout, so lists are given room for ten rows.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

@@ -14,8 +14,7 @@ function buildHours(intervals, overrides = {}) {
 
 function getStatusText(hours, timestamp) {
   const now = Date.parse(timestamp);
-  const { label, detail } = formatOpenStatus(getOpenStatus(hours, now), now);
-  return label + detail;
+  return formatOpenStatus(getOpenStatus(hours, now), now).line;
 }
 
 test('a place in another time zone is judged by its own clock', () => {

@@ -6,8 +6,8 @@ import { FavoriteList } from '@/lib/components/favorites/FavoriteList';
 import { NoFavoritesState } from '@/lib/components/favorites/NoFavoritesState';
 import { SyncBanner } from '@/lib/components/favorites/SyncBanner';
 import { Screen, Text } from '@/lib/components/ui';
+import { FACT_SEPARATOR } from '@/lib/i18n/format';
 import { useFavorites } from '@/lib/stores/favoritesStore';
-import { FACT_SEPARATOR } from '@/lib/utils/text';
 
 export default function FavoritesScreen() {
   const { t } = useTranslation();

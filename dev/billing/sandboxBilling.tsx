@@ -3,6 +3,7 @@ import { addMonths } from 'date-fns/addMonths';
 import { randomUUID } from 'expo-crypto';
 
 import { Button, Text } from '@/lib/components/ui';
+import { getLanguage } from '@/lib/i18n';
 import type { Billing, Plan, StorePurchase } from '@/lib/services/billing';
 
 import { showPrompt } from '../prompts/PromptHost';
@@ -11,10 +12,22 @@ const PURCHASE_KEY = 'dev.sandboxPurchase';
 /** The screenshot tests set this key to capture the Paywall of a build without a store. */
 const NO_PLANS_KEY = 'dev.sandboxHasNoPlans';
 
+const PRICE_FORMAT = new Intl.NumberFormat(getLanguage(), { style: 'currency', currency: 'USD' });
+
 /** The ids are the plan names in the receipts that the dev server's verifier accepts. */
 const PLANS: Plan[] = [
-  { id: 'monthly', period: 'month', priceMicros: 2_990_000, displayPrice: '$2.99' },
-  { id: 'yearly', period: 'year', priceMicros: 19_990_000, displayPrice: '$19.99' },
+  {
+    id: 'monthly',
+    period: 'month',
+    priceMicros: 2_990_000,
+    displayPrice: PRICE_FORMAT.format(2.99),
+  },
+  {
+    id: 'yearly',
+    period: 'year',
+    priceMicros: 19_990_000,
+    displayPrice: PRICE_FORMAT.format(19.99),
+  },
 ];
 
 interface SandboxPurchase extends StorePurchase {

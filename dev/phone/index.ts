@@ -1,7 +1,6 @@
 import { registerApp } from '@/lib/registerApp';
 import { deviceServices } from '@/lib/services/deviceServices';
 import Constants from 'expo-constants';
-import { createElement } from 'react';
 
 import { sandboxBilling } from '../billing/sandboxBilling';
 import { PromptHost } from '../prompts/PromptHost';
@@ -15,5 +14,5 @@ registerApp(
     billing: sandboxBilling,
     identity: testIdentity,
   },
-  createElement(PromptHost),
+  PromptHost,
 );

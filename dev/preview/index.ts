@@ -1,16 +1,16 @@
 import { registerApp } from '@/lib/registerApp';
-import { createElement } from 'react';
 
 import { sandboxBilling } from '../billing/sandboxBilling';
-import { PromptHost } from '../prompts/PromptHost';
 import { getDevServerUrl } from '../serverUrl';
 import { browserConnectivity } from './browserConnectivity';
 import { browserLinks } from './browserLinks';
+import { browserLocalization } from './browserLocalization';
 import { browserLocation } from './browserLocation';
 import { browserPhotoPicker } from './browserPhotoPicker';
 import { browserTokenStorage } from './browserTokenStorage';
 import { testIdentity } from '../signIn/testIdentity';
 import { PreviewMapView } from './map/PreviewMapView';
+import { PreviewRoot } from './PreviewRoot';
 
 registerApp(
   {
@@ -21,10 +21,11 @@ registerApp(
     haptics: { playImpact: async () => {}, playSuccess: async () => {} },
     identity: testIdentity,
     links: browserLinks,
+    localization: browserLocalization,
     location: browserLocation,
     photoPicker: browserPhotoPicker,
     tokenStorage: browserTokenStorage,
     MapView: PreviewMapView,
   },
-  createElement(PromptHost),
+  PreviewRoot,
 );

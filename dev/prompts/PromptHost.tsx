@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { create } from 'zustand';
 
@@ -35,8 +35,17 @@ export function showPrompt<Answer>({ title, cancelLabel, renderChoices }: Prompt
   }).finally(() => usePromptStore.setState({ content: null }));
 }
 
-/** Renders the prompt passed to `showPrompt`, above the app. */
-export function PromptHost() {
+/** Renders the prompt passed to `showPrompt`, above `children`. */
+export function PromptHost({ children }: PropsWithChildren) {
+  return (
+    <>
+      {children}
+      <Prompt />
+    </>
+  );
+}
+
+function Prompt() {
   const colors = useColors();
   const content = usePromptStore((state) => state.content);
   if (!content) return null;

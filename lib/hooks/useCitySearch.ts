@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { geocodeCity, getSuggestedCity, suggestCities } from '@/lib/api/cities';
 import type { City, CitySuggestion } from '@/lib/api/schema';
+import { getLanguage } from '@/lib/i18n';
 import { showToast } from '@/lib/stores/toastStore';
 
 import { useTextQuery } from './useTextQuery';
@@ -13,13 +14,14 @@ import { useTextQuery } from './useTextQuery';
 export type CityOption = CitySuggestion | City;
 
 function getCityOptionsQuery(query: string, autocompleteSession: string) {
+  const language = getLanguage();
   return queryOptions({
-    queryKey: ['cityOptions', query],
+    queryKey: ['cityOptions', query, language],
     queryFn: async ({ signal }): Promise<CityOption[]> => {
-      const suggestions = await suggestCities({ query, autocompleteSession }, signal);
+      const suggestions = await suggestCities({ query, autocompleteSession, language }, signal);
       if (suggestions.length > 0) return suggestions;
       // The geocoder also knows districts and islands, so it decides that there is no city.
-      const city = await geocodeCity({ query });
+      const city = await geocodeCity({ query, language });
       return city ? [city] : [];
     },
   });

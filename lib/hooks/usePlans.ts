@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { convertToWesternDigits } from '@/lib/i18n/numberFormats';
 import type { Plan } from '@/lib/services/billing';
 import { useServices } from '@/lib/services/services';
 import { sortPlans } from '@/lib/utils/plans';
@@ -16,6 +17,13 @@ export interface PlanSelection {
   retry: () => void;
 }
 
+function preparePlans(plans: Plan[]): Plan[] {
+  return sortPlans(plans).map((plan) => ({
+    ...plan,
+    displayPrice: convertToWesternDigits(plan.displayPrice),
+  }));
+}
+
 export function usePlans(): PlanSelection {
   const { billing } = useServices();
   const isOnline = useIsOnline();
@@ -23,7 +31,7 @@ export function usePlans(): PlanSelection {
   const { data, isError, refetch } = useQuery({
     queryKey: ['plans'],
     queryFn: () => billing.getPlans(),
-    select: sortPlans,
+    select: preparePlans,
   });
 
   function getStatus(): PlanSelection['status'] {

@@ -4,7 +4,7 @@ import { getLocalTime, isDeviceOffset, parseUtcOffset } from '@/lib/utils/localT
 import type { OpenStatus } from '@/lib/utils/openStatus';
 
 import { i18n } from '.';
-import { formatOpenStatus } from './formatOpenStatus';
+import { formatChangeTime } from './formatOpenStatus';
 
 /** Formats `arrival` on the clock of a place whose UTC offset at `now` is `placeOffset` minutes. */
 export function formatArrivalTime(
@@ -33,6 +33,9 @@ export function formatArrivalStatus(status: OpenStatus, arrival: number): string
     });
   }
 
-  const { label, detail } = formatOpenStatus(status, arrival);
-  return kind === 'closed' ? i18n.t('directions.closedOnArrival') + detail : label;
+  if (kind !== 'closed') return i18n.t(`place.status.${kind}`);
+  const time = formatChangeTime(status, arrival);
+  return time
+    ? i18n.t('directions.openingAfterArrival', { time })
+    : i18n.t('directions.closedOnArrival');
 }

@@ -2,20 +2,39 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { getLocalTime, isDeviceOffset, parseUtcOffset } from '@/lib/utils/localTime';
 import type { OpenStatus } from '@/lib/utils/openStatus';
-import { FACT_SEPARATOR } from '@/lib/utils/text';
 
 import { i18n } from '.';
 import { formatWeekday } from './format';
 
-/** The status text in two parts: the emphasised `label`, and the `detail` that follows it. */
 interface OpenStatusText {
+  /** The whole status, such as "Open until 22:00". */
+  line: string;
+  /** The part of `line` to emphasise, such as "Open". */
   label: string;
-  detail: string;
+  /** Goes under `label` where that stands alone, such as "until 22:00". */
+  caption: string;
 }
 
-export function formatOpenStatus({ kind, changesAt }: OpenStatus, now: number): OpenStatusText {
-  const label = i18n.t(`place.status.${kind}`);
-  if (!changesAt) return { label, detail: '' };
+export function formatOpenStatus(status: OpenStatus, now: number): OpenStatusText {
+  const label = i18n.t(`place.status.${status.kind}`);
+  const time = formatChangeTime(status, now);
+  if (!time) return { line: label, label, caption: '' };
+
+  if (status.kind === 'closingSoon') {
+    const line = i18n.t('place.statusLine.closingSoon', { status: label, time });
+    return { line, label: line, caption: '' };
+  }
+  const kind = status.kind === 'open' ? 'open' : 'closed';
+  return {
+    line: i18n.t(`place.statusLine.${kind}`, { status: label, time }),
+    label,
+    caption: i18n.t(`place.statusCaption.${kind}`, { time }),
+  };
+}
+
+/** Formats when the place next opens or closes. Returns null if that is unknown. */
+export function formatChangeTime({ kind, changesAt }: OpenStatus, now: number): string | null {
+  if (!changesAt) return null;
 
   const instant = Date.parse(changesAt);
   const utcOffset = parseUtcOffset(changesAt);
@@ -26,12 +45,10 @@ export function formatOpenStatus({ kind, changesAt }: OpenStatus, now: number): 
       ? change.dayNumber !== getLocalTime(now, utcOffset).dayNumber
       : instant - now >= millisecondsInDay;
   const time = needsWeekday
-    ? `${formatWeekday(change.weekday, 'abbreviated')} ${change.time}`
+    ? i18n.t('place.weekdayTime', {
+        weekday: formatWeekday(change.weekday, 'short'),
+        time: change.time,
+      })
     : change.time;
-  const zoneSuffix = isDeviceOffset(instant, utcOffset) ? '' : ` ${i18n.t('place.localTime')}`;
-
-  if (kind === 'closingSoon') return { label: label + FACT_SEPARATOR + time, detail: zoneSuffix };
-  if (kind === 'open')
-    return { label, detail: ` ${i18n.t('place.openUntil', { time })}${zoneSuffix}` };
-  return { label, detail: FACT_SEPARATOR + i18n.t('place.opensAt', { time }) + zoneSuffix };
+  return isDeviceOffset(instant, utcOffset) ? time : i18n.t('place.localTime', { time });
 }

@@ -2,10 +2,9 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import type { DietTag } from '@/lib/api/schema';
 import { getConfirmationAgeDays } from '@/lib/utils/tagEvidence';
-import { joinFacts } from '@/lib/utils/text';
 
 import { i18n } from '.';
-import { formatAge } from './format';
+import { formatAge, joinFacts } from './format';
 
 /** Formats a tag's sources, its counts and the age of its last confirmation. */
 export function formatTagEvidence(tag: DietTag, now: number): string {

@@ -1,12 +1,32 @@
-export const LANGUAGE_CODES = ['en', 'fr', 'ja', 'tr', 'ar'] as const;
+import type { Locale } from 'expo-localization';
 
-export type Language = (typeof LANGUAGE_CODES)[number];
+import { type Language, languageValues } from '@/lib/api/schema';
+import type { Direction } from '@/lib/utils/bidi';
 
-/** Each name is in its own language, and is never translated. */
-export const LANGUAGE_NAMES: Record<Language, string> = {
-  en: 'English',
-  fr: 'Français',
-  ja: '日本語',
-  tr: 'Türkçe',
-  ar: 'العربية',
+export const FALLBACK_LANGUAGE: Language = 'en';
+
+export type Script = 'latin' | 'japanese' | 'arabic';
+
+interface LanguageInfo {
+  /** In the language itself, and never translated. */
+  name: string;
+  script: Script;
+  direction: Direction;
+}
+
+export const LANGUAGES: Record<Language, LanguageInfo> = {
+  en: { name: 'English', script: 'latin', direction: 'ltr' },
+  fr: { name: 'Français', script: 'latin', direction: 'ltr' },
+  ja: { name: '日本語', script: 'japanese', direction: 'ltr' },
+  tr: { name: 'Türkçe', script: 'latin', direction: 'ltr' },
+  ar: { name: 'العربية', script: 'arabic', direction: 'rtl' },
 };
+
+function isLanguage(code: string | null): code is Language {
+  return languageValues.some((language) => language === code);
+}
+
+/** Returns the first supported language of `locales`, which are in the user's order. */
+export function selectLanguage(locales: Locale[]): Language {
+  return locales.map(({ languageCode }) => languageCode).find(isLanguage) ?? FALLBACK_LANGUAGE;
+}

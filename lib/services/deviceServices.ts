@@ -5,6 +5,7 @@ import { deviceConnectivity } from './connectivity';
 import { deviceHaptics } from './haptics';
 import { deviceIdentity } from './identity';
 import { deviceLinks } from './links';
+import { deviceLocalization } from './localization';
 import { deviceLocation } from './location';
 import { DeviceMapView } from './map/DeviceMapView';
 import { devicePhotoPicker } from './photoPicker';
@@ -18,6 +19,7 @@ export const deviceServices: Services = {
   haptics: deviceHaptics,
   identity: deviceIdentity,
   links: deviceLinks,
+  localization: deviceLocalization,
   location: deviceLocation,
   photoPicker: devicePhotoPicker,
   tokenStorage: deviceTokenStorage,

@@ -5,6 +5,7 @@ import type { Connectivity } from './connectivity';
 import type { Haptics } from './haptics';
 import type { IdentityService } from './identity';
 import type { LinkService } from './links';
+import type { Localization } from './localization';
 import type { LocationService } from './location';
 import type { MapViewProps } from './map/types';
 import type { PhotoPicker } from './photoPicker';
@@ -18,6 +19,7 @@ export interface Services {
   haptics: Haptics;
   identity: IdentityService;
   links: LinkService;
+  localization: Localization;
   location: LocationService;
   photoPicker: PhotoPicker;
   tokenStorage: TokenStorage;

@@ -7,6 +7,18 @@ export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
 export const SHARE_ICON: IconName = Platform.OS === 'android' ? 'share-variant' : 'export-variant';
 
+/** Mirrored in a right-to-left layout, because they depict text or follow its direction. */
+export const DIRECTIONAL_ICONS = new Set<IconName>([
+  'card-text-outline',
+  'chevron-left',
+  'chevron-right',
+  'comment-text-outline',
+  'format-list-bulleted',
+  'logout',
+  'open-in-new',
+  'walk',
+]);
+
 export const DIET_ICONS: Record<Diet, IconName> = {
   halal: 'food-halal',
   kosher: 'food-kosher',

@@ -1,4 +1,4 @@
-import { type Language, LANGUAGE_CODES } from '@/lib/i18n/languages';
+import { type Language, languageValues } from '@/lib/api/schema';
 
 /**
  * The ISO 3166-1 codes of the countries where most restaurant staff read each language. Belgium and
@@ -15,7 +15,7 @@ const COUNTRY_CODES: Record<Language, string> = {
 
 /** Returns undefined for an empty `countryCode`, and for a country whose language the app lacks. */
 export function findCountryLanguage(countryCode: string): Language | undefined {
-  return LANGUAGE_CODES.find((language) =>
+  return languageValues.find((language) =>
     COUNTRY_CODES[language].split(/\s+/).includes(countryCode),
   );
 }

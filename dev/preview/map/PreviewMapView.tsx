@@ -32,7 +32,11 @@ function MapCanvas({ layout, ...props }: MapViewProps & { layout: LayoutRectangl
   const { viewport, gesture, handleWheel } = useViewport(props, { width, height, padding });
 
   return (
-    <div style={{ position: 'absolute', inset: 0, overflow: 'clip' }} onWheel={handleWheel}>
+    <div
+      dir="ltr"
+      style={{ position: 'absolute', inset: 0, overflow: 'clip' }}
+      onWheel={handleWheel}
+    >
       <GestureDetector gesture={gesture}>
         <View style={StyleSheet.absoluteFill}>
           <svg aria-hidden viewBox={[-width / 2, -height / 2, width, height].join(' ')}>

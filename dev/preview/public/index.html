@@ -23,6 +23,23 @@
       #root {
         display: flex;
       }
+      /* React Native mirrors the alignment of text in a right-to-left layout. */
+      :root,
+      [style*='direction: ltr'] {
+        --line-start: left;
+        --line-end: right;
+      }
+      [dir='rtl'],
+      [style*='direction: rtl'] {
+        --line-start: right;
+        --line-end: left;
+      }
+      .text-left:not(.text-center) {
+        text-align: var(--line-start);
+      }
+      .text-left.text-right {
+        text-align: var(--line-end);
+      }
       input:focus,
       textarea:focus {
         outline: none;

@@ -14,13 +14,13 @@ interface HoursRowProps {
 
 function formatPeriods({ isOpenAllDay, periods }: DayHours, t: TFunction): string[] {
   if (isOpenAllDay) return [t('place.status.alwaysOpen')];
-  if (periods.length === 0) return [t('place.status.closed')];
+  if (periods.length === 0) return [t('detail.hours.closed')];
   return periods.map((period) => t('detail.hours.period', period));
 }
 
 export function HoursRow({ day, isToday }: HoursRowProps) {
   const { t } = useTranslation();
-  const weekday = formatWeekday(day.weekday, 'wide');
+  const weekday = formatWeekday(day.weekday, 'long');
   const variant = isToday ? 'smallStrong' : 'small';
 
   return (

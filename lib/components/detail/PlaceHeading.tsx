@@ -5,7 +5,7 @@ import type { Place } from '@/lib/api/schema';
 import { DinerRating } from '@/lib/components/place/DinerRating';
 import { GoogleRating } from '@/lib/components/place/GoogleRating';
 import { Icon, Text } from '@/lib/components/ui';
-import { joinFacts } from '@/lib/utils/text';
+import { joinFacts } from '@/lib/i18n/format';
 
 /** Levels 1 to 4. Words suit every currency, which repeated symbols do not. */
 const PRICE_LEVEL_KEYS = ['inexpensive', 'moderate', 'expensive', 'veryExpensive'] as const;

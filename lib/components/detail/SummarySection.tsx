@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Section, Text } from '@/lib/components/ui';
+import { Paragraph, Section } from '@/lib/components/ui';
 
 export function SummarySection({ summary }: { summary: string | undefined }) {
   const { t } = useTranslation();
@@ -8,7 +8,7 @@ export function SummarySection({ summary }: { summary: string | undefined }) {
 
   return (
     <Section title={t('detail.about')}>
-      <Text>{summary}</Text>
+      <Paragraph>{summary}</Paragraph>
     </Section>
   );
 }

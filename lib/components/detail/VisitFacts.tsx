@@ -6,7 +6,6 @@ import { Card } from '@/lib/components/ui';
 import { useNow } from '@/lib/hooks/useNow';
 import { formatOpenStatus } from '@/lib/i18n/formatOpenStatus';
 import { getOpenStatus } from '@/lib/utils/openStatus';
-import { FACT_SEPARATOR } from '@/lib/utils/text';
 
 import { Fact } from './Fact';
 import { TravelTimes } from './TravelTimes';
@@ -15,7 +14,7 @@ import { TravelTimes } from './TravelTimes';
 export function VisitFacts({ place }: { place: Place }) {
   const now = useNow();
   const status = getOpenStatus(place, now);
-  const { label, detail } = formatOpenStatus(status, now);
+  const { label, caption } = formatOpenStatus(status, now);
 
   return (
     <Card testID="detail-facts" className="flex-row flex-wrap items-center gap-x-2 px-3.5 py-2">
@@ -24,7 +23,7 @@ export function VisitFacts({ place }: { place: Place }) {
           icon="clock-outline"
           value={label}
           valueColor={OPEN_STATUS_COLORS[status.kind]}
-          caption={detail.replace(FACT_SEPARATOR, '').trim()}
+          caption={caption}
         />
       </View>
       <TravelTimes place={place} />

@@ -43,7 +43,7 @@ export function DinerPhotoStrip({ placeId, photos }: DinerPhotoStripProps) {
         windowSize={2}
         showsHorizontalScrollIndicator={false}
         className="-mx-gutter"
-        contentContainerClassName="gap-2.5 px-gutter"
+        contentContainerClassName="grow gap-2.5 px-gutter"
         renderItem={({ item, index }) => (
           <Thumbnail photo={item} onPress={() => openDinerPhotos(placeId, index)} />
         )}

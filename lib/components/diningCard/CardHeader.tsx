@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Diet } from '@/lib/api/schema';
+import type { Diet, Language } from '@/lib/api/schema';
 import { Icon } from '@/lib/components/ui';
 import { GradientFill } from '@/lib/components/ui/GradientFill';
-import type { Language } from '@/lib/i18n/languages';
+import { getLanguage } from '@/lib/i18n';
 import { DIET_ICONS } from '@/lib/theme/icons';
 import { listCardDiets } from '@/lib/utils/diningCard';
 
@@ -29,7 +29,7 @@ export function CardHeader({ diets, language }: { diets: Diet[]; language: Langu
 }
 
 function DietLabel({ diet, language }: { diet: Diet; language: Language }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const staffName = t(`diningCard.staff.diets.${diet}`, { lng: language });
   const userName = t(`diningCard.staff.diets.${diet}`);
 
@@ -41,7 +41,7 @@ function DietLabel({ diet, language }: { diet: Diet; language: Language }) {
           {staffName}
         </LanguageText>
         {userName !== staffName && (
-          <LanguageText language={i18n.language} variant="small" color="muted">
+          <LanguageText language={getLanguage()} variant="small" color="muted">
             {userName}
           </LanguageText>
         )}

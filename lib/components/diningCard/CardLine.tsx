@@ -1,16 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { Language } from '@/lib/api/schema';
 import type { TextColor } from '@/lib/components/ui';
-import type { Language } from '@/lib/i18n/languages';
+import { getLanguage } from '@/lib/i18n';
+import type { TextVariant } from '@/lib/theme/typography';
 import type { StaffLine } from '@/lib/utils/diningCard';
 
-import { LanguageText, type LanguageTextVariant } from './LanguageText';
+import { LanguageText } from './LanguageText';
 
 interface CardLineProps {
   line: StaffLine;
   language: Language;
-  variant: LanguageTextVariant;
+  variant: TextVariant;
   color?: TextColor;
 }
 
@@ -26,9 +28,9 @@ export function CardLine({ line, language, variant, color }: CardLineProps) {
       <LanguageText language={language} variant={variant} color={color}>
         {t(key, { lng: language })}
       </LanguageText>
-      {language !== i18n.language && (
+      {language !== getLanguage() && (
         <LanguageText
-          language={i18n.language}
+          language={getLanguage()}
           variant="small"
           color={color === 'white' ? 'white' : 'muted'}
           className={userAlignment}

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Diet } from '@/lib/api/schema';
+import type { Diet, Language } from '@/lib/api/schema';
 import { Card } from '@/lib/components/ui';
-import type { Language } from '@/lib/i18n/languages';
 import { listCardRules } from '@/lib/utils/diningCard';
 
 import { CardHeader } from './CardHeader';

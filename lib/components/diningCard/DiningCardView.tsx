@@ -2,15 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import type { Diet } from '@/lib/api/schema';
+import { type Diet, languageValues } from '@/lib/api/schema';
 import { Banner, SegmentedControl } from '@/lib/components/ui';
-import { LANGUAGE_CODES, LANGUAGE_NAMES } from '@/lib/i18n/languages';
+import { getLanguage } from '@/lib/i18n';
+import { FALLBACK_LANGUAGE, LANGUAGES } from '@/lib/i18n/languages';
 import { findCountryLanguage } from '@/lib/utils/countryLanguage';
 
 import { DiningCard } from './DiningCard';
 
-const FALLBACK_LANGUAGE = 'en';
-const LANGUAGE_SEGMENTS = LANGUAGE_CODES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+const LANGUAGE_SEGMENTS = languageValues.map((value) => ({ value, label: LANGUAGES[value].name }));
 
 interface DiningCardViewProps {
   diets: Diet[];
@@ -19,11 +19,9 @@ interface DiningCardViewProps {
 }
 
 export function DiningCardView({ diets, countryCode }: DiningCardViewProps) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const initialLanguage =
-    countryCode === undefined
-      ? LANGUAGE_CODES.find((code) => code === i18n.language)
-      : findCountryLanguage(countryCode);
+    countryCode === undefined ? getLanguage() : findCountryLanguage(countryCode);
   const [language, setLanguage] = useState(initialLanguage ?? FALLBACK_LANGUAGE);
 
   return (

@@ -1,8 +1,8 @@
 import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 
+import type { Language } from '@/lib/api/schema';
 import { IconTile } from '@/lib/components/ui';
-import type { Language } from '@/lib/i18n/languages';
 import { DIET_ICONS } from '@/lib/theme/icons';
 import type { CardRule, Statement } from '@/lib/utils/diningCard';
 

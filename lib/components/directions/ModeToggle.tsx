@@ -4,9 +4,8 @@ import { View } from 'react-native';
 import { type TravelMode, travelModeValues } from '@/lib/api/schema';
 import { SegmentedControl } from '@/lib/components/ui';
 import type { RouteState } from '@/lib/hooks/useRoute';
-import { formatDuration } from '@/lib/i18n/format';
+import { formatDuration, joinFacts } from '@/lib/i18n/format';
 import { TRAVEL_MODE_ICONS } from '@/lib/theme/icons';
-import { joinFacts } from '@/lib/utils/text';
 
 interface ModeToggleProps {
   routeStates: Record<TravelMode, RouteState>;

@@ -4,12 +4,11 @@ import type { Place, Route } from '@/lib/api/schema';
 import { OPEN_STATUS_COLORS } from '@/lib/components/place/OpenStatusText';
 import { Text } from '@/lib/components/ui';
 import { useNow } from '@/lib/hooks/useNow';
-import { formatDistance, formatDuration } from '@/lib/i18n/format';
+import { formatDistance, formatDuration, joinFacts } from '@/lib/i18n/format';
 import { formatArrivalStatus, formatArrivalTime } from '@/lib/i18n/formatArrival';
 import { usePreferencesStore } from '@/lib/stores/preferencesStore';
 import { getOpenStatus } from '@/lib/utils/openStatus';
 import { getArrivalInstant } from '@/lib/utils/route';
-import { joinFacts } from '@/lib/utils/text';
 
 export function RouteSummary({ place, route }: { place: Place; route: Route }) {
   const units = usePreferencesStore((state) => state.units);

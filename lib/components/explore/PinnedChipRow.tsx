@@ -36,5 +36,5 @@ export function PinnedChipRow({ chips }: { chips: ChipProps[] }) {
 
 const styles = StyleSheet.create({
   scrollView: { flexBasis: MIN_SCROLL_WIDTH, flexGrow: 1, marginEnd: -GUTTER },
-  scrollContent: { gap: 8, paddingEnd: GUTTER },
+  scrollContent: { flexGrow: 1, gap: 8, paddingEnd: GUTTER },
 });

@@ -4,9 +4,8 @@ import { Banner } from '@/lib/components/ui';
 import { useIsOnline } from '@/lib/hooks/useIsOnline';
 import { useNow } from '@/lib/hooks/useNow';
 import type { PlaceSearch } from '@/lib/hooks/usePlaceSearch';
-import { formatAge, formatDietList } from '@/lib/i18n/format';
+import { formatAge, formatDietList, joinFacts } from '@/lib/i18n/format';
 import { listActiveFlags } from '@/lib/utils/searchFilter';
-import { joinFacts } from '@/lib/utils/text';
 
 import { getAreaName } from './AreaButton';
 import { BannerButton } from './BannerButton';

@@ -11,34 +11,51 @@ import { MAX_DAILY_DETAIL_OPENS, TIER_LIMITS } from '@/lib/utils/tiers';
 import { useIsLargeText } from './useIsLargeText';
 
 export function ComparisonTable() {
-  const { t } = useTranslation(undefined, { keyPrefix: 'paywall.table' });
+  const { t } = useTranslation();
   const units = usePreferencesStore((state) => state.units);
   const { free, premium } = TIER_LIMITS;
-  const formatExact = (value: number) => t('exact', { value });
-  const formatMaximum = (value: number) => t('maximum', { value });
+  const formatExact = (value: number) => t('paywall.table.exact', { value });
+  const formatMaximum = (value: number) => t('paywall.table.maximum', { value });
   const rows = [
-    [t('radius'), formatDistance(free.radiusM, units), formatDistance(premium.radiusM, units)],
-    [t('results'), formatExact(free.resultCount), formatMaximum(premium.resultCount)],
-    [t('photos'), formatExact(free.photoCount), formatMaximum(premium.photoCount)],
-    [t('reviews'), formatExact(free.reviewCount), formatMaximum(premium.reviewCount)],
-    [t('detailOpens'), formatExact(MAX_DAILY_DETAIL_OPENS), t('unlimited')],
+    [
+      t('paywall.table.radius'),
+      formatDistance(free.radiusM, units),
+      formatDistance(premium.radiusM, units),
+    ],
+    [t('paywall.table.results'), formatExact(free.resultCount), formatMaximum(premium.resultCount)],
+    [t('paywall.table.photos'), formatExact(free.photoCount), formatMaximum(premium.photoCount)],
+    [t('paywall.table.reviews'), formatExact(free.reviewCount), formatMaximum(premium.reviewCount)],
+    [
+      t('paywall.table.detailOpens'),
+      formatExact(MAX_DAILY_DETAIL_OPENS),
+      t('paywall.table.unlimited'),
+    ],
   ];
 
   return (
     <Card>
-      <Row aria-hidden label="" free={t('free')} premium={t('premium')} />
+      <Row
+        aria-hidden
+        label=""
+        free={t('paywall.table.free')}
+        premium={t('paywall.table.premium')}
+      />
       {rows.map(([label, freeValue, premiumValue]) => (
         <Row
           key={label}
-          aria-label={t('spokenRow', { label, free: freeValue, premium: premiumValue })}
+          aria-label={t('paywall.table.spokenRow', {
+            label,
+            free: freeValue,
+            premium: premiumValue,
+          })}
           label={label}
           free={freeValue}
           premium={premiumValue}
         />
       ))}
       <Row
-        aria-label={t('spokenDirections')}
-        label={t('directions')}
+        aria-label={t('paywall.table.spokenDirections')}
+        label={t('paywall.table.directions')}
         free={<Icon name="minus" size={16} color="muted" />}
         premium={<Icon name="check" color="accent" />}
       />

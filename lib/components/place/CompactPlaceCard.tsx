@@ -5,9 +5,8 @@ import { View } from 'react-native';
 import type { NearbyPlace, Place } from '@/lib/api/schema';
 import { HeartButton } from '@/lib/components/favorites/HeartButton';
 import { Text } from '@/lib/components/ui';
-import { formatDistance } from '@/lib/i18n/format';
+import { formatDistance, joinFacts } from '@/lib/i18n/format';
 import { usePreferencesStore } from '@/lib/stores/preferencesStore';
-import { joinFacts } from '@/lib/utils/text';
 
 import { DietBadges } from './DietBadges';
 import { GoogleRating } from './GoogleRating';

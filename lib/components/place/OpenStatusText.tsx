@@ -17,17 +17,19 @@ export const OPEN_STATUS_COLORS: Record<OpenStatus['kind'], TextColor> = {
 export function OpenStatusText({ hours }: { hours: OpeningHours }) {
   const now = useNow();
   const status = getOpenStatus(hours, now);
-  const { label, detail } = formatOpenStatus(status, now);
+  const { line, label } = formatOpenStatus(status, now);
+  const [prefix, suffix] = line.split(label);
 
   return (
     <Text variant="small" color="muted">
+      {prefix}
       <Text
         variant={status.kind === 'unknown' ? 'small' : 'smallStrong'}
         color={OPEN_STATUS_COLORS[status.kind]}
       >
         {label}
       </Text>
-      {detail}
+      {suffix}
     </Text>
   );
 }

@@ -5,9 +5,8 @@ import { View } from 'react-native';
 import type { NearbyPlace } from '@/lib/api/schema';
 import { HeartButton } from '@/lib/components/favorites/HeartButton';
 import { Card, SkeletonBlock, Text } from '@/lib/components/ui';
-import { formatDistance } from '@/lib/i18n/format';
+import { FACT_SEPARATOR, formatDistance } from '@/lib/i18n/format';
 import { usePreferencesStore } from '@/lib/stores/preferencesStore';
-import { FACT_SEPARATOR } from '@/lib/utils/text';
 
 import { DietBadges } from './DietBadges';
 import { GoogleRating } from './GoogleRating';

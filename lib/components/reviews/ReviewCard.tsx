@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { Diet, Review } from '@/lib/api/schema';
 import { GoogleContentLinks } from '@/lib/components/place/GoogleContentLinks';
 import { Badge, Card, Text } from '@/lib/components/ui';
+import { formatMonth } from '@/lib/i18n/format';
 
 import { ReviewHeader } from './ReviewHeader';
 import { ReviewText } from './ReviewText';
@@ -39,7 +40,7 @@ export function ReviewCard({ review, highlightedDiets }: ReviewCardProps) {
         {review.text ? <ReviewText text={review.text} isCollapsible={!isHighlighted} /> : null}
         {review.visitMonth ? (
           <Text variant="caption" color="muted">
-            {t('detail.reviews.visited', { date: parseISO(review.visitMonth) })}
+            {t('detail.reviews.visited', { month: formatMonth(parseISO(review.visitMonth)) })}
           </Text>
         ) : null}
       </View>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Text } from '@/lib/components/ui';
+import { Button, Paragraph } from '@/lib/components/ui';
 
 const COLLAPSED_LINE_COUNT = 5;
 /** A longer text exceeds `COLLAPSED_LINE_COUNT` lines at every screen width. */
@@ -20,9 +20,9 @@ export function ReviewText({ text, isCollapsible }: ReviewTextProps) {
 
   return (
     <View>
-      <Text variant="small" numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}>
+      <Paragraph variant="small" numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}>
         {text}
-      </Text>
+      </Paragraph>
       {isCollapsed && (
         <Button
           variant="text"

@@ -1,7 +1,9 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { StyleSheet } from 'react-native';
 
+import { getDirection } from '@/lib/i18n';
 import type { ColorToken } from '@/lib/theme/colors';
-import type { IconName } from '@/lib/theme/icons';
+import { DIRECTIONAL_ICONS, type IconName } from '@/lib/theme/icons';
 import { useColors } from '@/lib/theme/useColors';
 
 interface IconProps {
@@ -13,5 +15,19 @@ interface IconProps {
 /** A decorative icon. Screen readers skip it, so the control around it carries the label. */
 export function Icon({ name, size = 20, color = 'foreground' }: IconProps) {
   const colors = useColors();
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color]} />;
+  const isMirrored = getDirection() === 'rtl' && DIRECTIONAL_ICONS.has(name);
+
+  return (
+    <MaterialCommunityIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[color]}
+      style={isMirrored && styles.mirrored}
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  mirrored: { transform: [{ scaleX: -1 }] },
+});

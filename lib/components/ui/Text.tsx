@@ -1,22 +1,13 @@
 import { cva, type VariantProps } from 'class-variance-authority';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-const getTextClasses = cva('', {
+import type { Language } from '@/lib/api/schema';
+import { getLanguage } from '@/lib/i18n';
+import { getFontStyle, getLineHeight, type TextVariant } from '@/lib/theme/typography';
+
+// In a right-to-left layout React Native mirrors `left`, but on iOS not the default alignment.
+const getTextClasses = cva('text-left', {
   variants: {
-    variant: {
-      display: 'font-extrabold text-[34px] leading-[42px]',
-      title: 'font-extrabold text-[30px] leading-[38px]',
-      heading: 'font-extrabold text-[24px] leading-[32px]',
-      statement: 'font-bold text-[22px] leading-[30px]',
-      subheading: 'font-bold text-[18px] leading-[24px]',
-      bodyLarge: 'font-regular text-[18px] leading-[28px]',
-      body: 'font-regular text-[16px] leading-[24px]',
-      bodyStrong: 'font-semibold text-[16px] leading-[24px]',
-      small: 'font-regular text-[14px] leading-[20px]',
-      smallStrong: 'font-semibold text-[14px] leading-[20px]',
-      caption: 'font-regular text-[12px] leading-[16px]',
-      captionStrong: 'font-semibold text-[12px] leading-[16px]',
-    },
     color: {
       foreground: 'text-foreground',
       muted: 'text-muted',
@@ -27,19 +18,36 @@ const getTextClasses = cva('', {
       white: 'text-white',
     },
   },
-  defaultVariants: { variant: 'body', color: 'foreground' },
+  defaultVariants: { color: 'foreground' },
 });
 
-export type TextProps = NativeTextProps & VariantProps<typeof getTextClasses>;
+export interface TextProps extends NativeTextProps, VariantProps<typeof getTextClasses> {
+  variant?: TextVariant;
+  /** Selects the font. The default is the app's language. */
+  language?: Language;
+}
+
 export type TextColor = NonNullable<TextProps['color']>;
 
 export const MAX_FONT_SCALE = 2;
 
-export function Text({ variant, color, className, ...props }: TextProps) {
+export function Text({
+  variant = 'body',
+  language = getLanguage(),
+  color,
+  className,
+  style,
+  ...props
+}: TextProps) {
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      className={getTextClasses({ variant, color, className })}
+      className={getTextClasses({ color, className })}
+      style={[
+        getFontStyle(variant, language),
+        { lineHeight: getLineHeight(variant, language) },
+        style,
+      ]}
       {...props}
     />
   );

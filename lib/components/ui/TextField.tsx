@@ -3,7 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
+import { getDirection, getLanguage } from '@/lib/i18n';
 import type { IconName } from '@/lib/theme/icons';
+import { getFontStyle } from '@/lib/theme/typography';
 import { useColors } from '@/lib/theme/useColors';
 
 import { FieldError } from './FieldError';
@@ -46,9 +48,14 @@ export function TextField({ label, icon, error, ...props }: TextFieldProps) {
           onBlur={() => setIsFocused(false)}
           textAlignVertical={props.multiline ? 'top' : 'center'}
           className={clsx(
-            'min-w-0 flex-1 py-3 font-regular text-[16px] text-foreground',
+            'min-w-0 flex-1 py-3 text-foreground',
             props.multiline ? 'max-h-40 min-h-24' : 'min-h-[50px]',
           )}
+          // Unlike `Text`, a `TextInput` does not mirror its alignment.
+          style={[
+            getFontStyle('body', getLanguage()),
+            { textAlign: getDirection() === 'rtl' ? 'right' : 'left' },
+          ]}
           {...props}
         />
         {props.value !== '' && !props.multiline && (

@@ -20,6 +20,7 @@ export { ListRow } from './ListRow';
 export { NavigationBar } from './NavigationBar';
 export { NoteCard } from './NoteCard';
 export { OfflineState } from './OfflineState';
+export { Paragraph } from './Paragraph';
 export { RequestErrorState } from './RequestErrorState';
 export { Screen } from './Screen';
 export { SearchScreen } from './SearchScreen';

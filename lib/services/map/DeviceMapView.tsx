@@ -59,7 +59,7 @@ export function DeviceMapView({
       ref={mapRef}
       testID="map"
       provider={PROVIDER_GOOGLE}
-      style={StyleSheet.absoluteFill}
+      style={styles.map}
       customMapStyle={GOOGLE_MAP_STYLES[themeName]}
       initialRegion={initialRegion}
       // Android does not apply a padding at once if it is set before its map exists.
@@ -102,3 +102,8 @@ export function DeviceMapView({
     </ClusteredMapView>
   );
 }
+
+const styles = StyleSheet.create({
+  // A right-to-left layout would move each marker's view to the map's right edge.
+  map: { ...StyleSheet.absoluteFillObject, direction: 'ltr' },
+});
