@@ -10,6 +10,7 @@ import { goBack } from '@/lib/utils/navigation';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useSheetMotion } from './useSheetMotion';
+import { useSinglePress } from './useSinglePress';
 
 /** The options of a route that renders a `Sheet`. */
 export const SHEET_ROUTE_OPTIONS = { presentation: 'transparentModal', animation: 'fade' } as const;
@@ -25,14 +26,16 @@ export function Sheet({ title, subtitle, children }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { dragGesture, animatedStyle } = useSheetMotion(goBack);
+  const handleBackdropPress = useSinglePress(goBack);
 
   return (
     <GestureHandlerRootView>
       <Pressable
+        testID="sheet-backdrop"
         accessible={false}
         tabIndex={-1}
         className="absolute inset-0 bg-backdrop"
-        onPress={goBack}
+        onPress={handleBackdropPress}
       />
       <KeyboardAvoidingView
         behavior="padding"
