@@ -10,6 +10,7 @@ import {
   getRequestBodies,
   RATING_ENDPOINT,
   renderVisitSheet,
+  signInFromSheet,
   stubVisitRoutes,
   submitVisit,
   VOTES_ENDPOINT,
@@ -115,4 +116,17 @@ describe('a visit submitted offline', () => {
       expect(getRadio('Skip Vegan')).toBeChecked();
     });
   });
+});
+
+test('a visit that waits for a sign-in keeps its votes when a second one leads to it', async () => {
+  await renderVisitSheet();
+  server.onPost(VOTES_ENDPOINT).reply(401, { code: 'unauthorized' });
+  await submitVisit('Confirm Vegan');
+  stubVisitRoutes();
+  server.resetHistory();
+  await pressControl('I ate here');
+  await submitVisit();
+  await signInFromSheet();
+
+  expect(getRequestBodies(VOTES_ENDPOINT)).toMatchObject([VEGAN_CONFIRMATION]);
 });

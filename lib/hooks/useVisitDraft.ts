@@ -4,12 +4,11 @@ import { useState } from 'react';
 import type { Diet, DietVote, Place } from '@/lib/api/schema';
 import { getContributionQuery } from '@/lib/queries/contributionQuery';
 import { useSignedInUserId } from '@/lib/stores/accountStore';
-import { enqueueChange } from '@/lib/stores/queueStore';
+import { enqueueVisit, useQueuedVisit } from '@/lib/stores/queuedVisits';
 import { listDisplayedTags } from '@/lib/utils/dietTags';
 import { getNextTimestamp } from '@/lib/utils/timestamps';
-import { applyVisit, mergeVotes } from '@/lib/utils/visits';
+import { applyVisit } from '@/lib/utils/visits';
 
-import { useQueuedVisit } from './useQueuedVisit';
 import { useUserDiets } from './useUserDiets';
 
 /**
@@ -19,7 +18,7 @@ import { useUserDiets } from './useUserDiets';
 export function useVisitDraft({ placeId, name, dietTags }: Place) {
   const { data: contribution } = useQuery(getContributionQuery(useSignedInUserId(), placeId));
   const queuedVisit = useQueuedVisit(placeId);
-  const earlier = queuedVisit ? applyVisit(contribution, queuedVisit) : contribution;
+  const earlierAnswers = queuedVisit ? applyVisit(contribution, queuedVisit) : contribution;
   const [editedStars, setStars] = useState<number | null>(null);
   /** Null stands for Skip. */
   const [editedVotes, setEditedVotes] = useState<Partial<Record<Diet, DietVote | null>>>({});
@@ -27,29 +26,25 @@ export function useVisitDraft({ placeId, name, dietTags }: Place) {
   const userDiets = useUserDiets();
   const [diets, addDiet] = useAppendOnlyList([
     ...userDiets,
-    ...[...listDisplayedTags(dietTags, []), ...(earlier?.votes ?? [])].map(({ diet }) => diet),
+    ...[...listDisplayedTags(dietTags, []), ...(earlierAnswers?.votes ?? [])].map(
+      ({ diet }) => diet,
+    ),
   ]);
   const rows = diets.map((diet) => {
-    const earlierVote = earlier?.votes.find((vote) => vote.diet === diet) ?? null;
+    const earlierVote = earlierAnswers?.votes.find((vote) => vote.diet === diet) ?? null;
     const editedVote = editedVotes[diet];
     return { diet, earlierVote, vote: editedVote === undefined ? earlierVote : editedVote };
   });
-  const earlierStars = earlier?.stars ?? null;
+  const earlierStars = earlierAnswers?.stars ?? null;
   const stars = editedStars ?? earlierStars;
 
-  function enqueueVisit(chosenStars: number): void {
-    const votes = rows.flatMap(({ vote }) => vote ?? []);
-    enqueueChange({
-      kind: 'visit',
-      key: `visit:${placeId}`,
-      payload: {
-        placeId,
-        placeName: name,
-        // This entry replaces the queued one, whose votes a Skip must keep.
-        votes: mergeVotes(queuedVisit?.votes ?? [], votes),
-        stars: chosenStars,
-        createdAt: getNextTimestamp(Date.now(), earlier?.updatedAt ?? undefined),
-      },
+  function submitDraft(chosenStars: number): void {
+    enqueueVisit({
+      placeId,
+      placeName: name,
+      votes: rows.flatMap(({ vote }) => vote ?? []),
+      stars: chosenStars,
+      createdAt: getNextTimestamp(Date.now(), earlierAnswers?.updatedAt ?? undefined),
     });
   }
 
@@ -61,7 +56,7 @@ export function useVisitDraft({ placeId, name, dietTags }: Place) {
     setVote: (diet: Diet, vote: DietVote | null) =>
       setEditedVotes((votes) => ({ ...votes, [diet]: vote })),
     addDiet,
-    enqueueVisit,
+    submitDraft,
   };
 }
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { NoteCard } from '@/lib/components/ui';
-import { useQueuedVisit } from '@/lib/hooks/useQueuedVisit';
 import { useSyncStatus } from '@/lib/hooks/useSyncStatus';
+import { useQueuedVisit } from '@/lib/stores/queuedVisits';
 
 /** Says why the counts lack the user's answers. */
 export function QueuedVisitNote({ placeId }: { placeId: string }) {

@@ -37,7 +37,7 @@ export function VisitForm({ place }: { place: Place }) {
 
   // The answers are queued before the upload starts, so that its failure cannot lose them.
   function handleSubmit(stars: number) {
-    draft.enqueueVisit(stars);
+    draft.submitDraft(stars);
     if (!upload.photo) return exit.closeWithToast(isOnline ? t('visit.sent') : t('visit.queued'));
     setIsQueued(true);
     upload.startUpload(upload.photo, {
