@@ -13,15 +13,12 @@ import { NOW } from './builders';
 import { services } from './services';
 import { resetStores } from './stores';
 
-/** Longer than the delay with which the query cache is written to storage. */
-const PERSIST_DELAY_MS = 2_000;
-
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(NOW) });
   queryClient.clear();
 });
 
-afterEach(() => advanceTime(PERSIST_DELAY_MS));
+afterEach(() => advanceTime(0));
 
 function ServicesProvider({ children }) {
   return <ServicesContext value={services}>{children}</ServicesContext>;
@@ -49,13 +46,18 @@ export function renderApp({ url = '/', ...preferences } = {}) {
 
 /** Ends the app's process: memory is lost and storage is kept. */
 export async function killApp() {
-  await advanceTime(PERSIST_DELAY_MS);
+  await advanceTime(0);
   const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   screen.unmount();
   queryClient.clear();
   resetStores();
   await AsyncStorage.clear();
   await AsyncStorage.multiSet(storedEntries);
+}
+
+/** Returns every row of the device's unencrypted storage, as one string. */
+export async function readStorage() {
+  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 }
 
 /** Presses the control with the accessible `name`, once it is on screen. */

@@ -78,6 +78,24 @@ describe('in a vegan search', () => {
     expect(getPlaceNames()).toEqual(['Komorebi', 'Trattoria Verde']);
   });
 
+  test('a place leaves the list when only its Detail reports the dispute', async () => {
+    stubPlaceDetail({ dietTags: [DISPUTED_VEGAN_TAG] });
+    await pressControl(/Maison Zaatar/);
+    await screen.findByText('Disputed');
+    await pressControl('Back');
+
+    expect(getPlaceNames()).toEqual(['Komorebi', 'Trattoria Verde']);
+  });
+
+  test('a disputed place stays out of the last results after a restart', async () => {
+    await pushTag(DISPUTED_VEGAN_TAG);
+    await setOnline(false);
+    await killApp();
+    await launchApp();
+
+    expect(getPlaceNames()).toEqual(['Komorebi', 'Trattoria Verde']);
+  });
+
   test('a saved card keeps the change offline, after a restart', async () => {
     await pressHeart();
     await pushTag(VERIFIED_VEGAN_TAG);

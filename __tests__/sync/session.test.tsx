@@ -9,7 +9,7 @@ import {
   signInAs,
 } from '../support/account';
 import { getSessionTokens, revokeSessions } from '../support/accountServer';
-import { advanceTime, getPlaceNames, killApp, launchApp } from '../support/app';
+import { advanceTime, getPlaceNames, killApp, launchApp, readStorage } from '../support/app';
 import { buildSearchResult } from '../support/builders';
 import { server } from '../support/server';
 import { returnToForeground, services } from '../support/services';
@@ -32,8 +32,17 @@ test('the token is kept out of unencrypted storage', async () => {
   await renderSignedIn();
   await killApp();
 
-  const rows = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-  expect(JSON.stringify(rows)).not.toContain(await services.tokenStorage.getToken());
+  expect(await readStorage()).not.toContain(await services.tokenStorage.getToken());
+});
+
+test('a failed repeat of the last search stores nothing of its request', async () => {
+  await renderSignedIn();
+  await screen.findByText('Maison Zaatar');
+  server.onGet('/places/search').reply(503);
+  await returnToForeground();
+  await killApp();
+
+  expect(await readStorage()).not.toContain(await services.tokenStorage.getToken());
 });
 
 test('an expired session keeps a queued heart until the next sign-in', async () => {

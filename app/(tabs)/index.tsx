@@ -22,7 +22,7 @@ export default function ExploreScreen() {
 
   const banners = (
     <>
-      {!isOffline && <DietOverrideBar />}
+      <DietOverrideBar />
       <SearchBanner {...placeSearch} />
     </>
   );

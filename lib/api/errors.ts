@@ -7,11 +7,16 @@ export function getErrorCode(error: unknown): ErrorCode | undefined {
   return isAxiosError<ErrorBody | undefined>(error) ? error.response?.data?.code : undefined;
 }
 
+const UNAVAILABLE_STATUSES = [
+  HttpStatusCode.BadGateway,
+  HttpStatusCode.ServiceUnavailable,
+  HttpStatusCode.GatewayTimeout,
+];
+
 /** Reports whether the request timed out, got no response, or found the service unavailable. */
 export function isUnreachableError(error: unknown): boolean {
   return (
-    isAxiosError(error) &&
-    (!error.response || error.response.status === HttpStatusCode.ServiceUnavailable)
+    isAxiosError(error) && (!error.response || UNAVAILABLE_STATUSES.includes(error.response.status))
   );
 }
 

@@ -1,4 +1,3 @@
-import { useIsRestoring } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
@@ -13,9 +12,7 @@ export function useAppReady(): boolean {
   const { tokenStorage } = useServices();
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const [areStoresHydrated, setAreStoresHydrated] = useState(false);
-  const isRestoringQueries = useIsRestoring();
-  const isReady =
-    (areFontsLoaded || fontError !== null) && areStoresHydrated && !isRestoringQueries;
+  const isReady = (areFontsLoaded || fontError !== null) && areStoresHydrated;
 
   useEffect(() => {
     void hydrateStores()

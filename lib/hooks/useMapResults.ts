@@ -18,12 +18,12 @@ interface MapResults {
 export function useMapResults({ status, search }: SearchState, center: Coordinates): MapResults {
   const filter = useSearchFilter();
   const now = useNow();
-  const [lastSearch, setLastSearch] = useState(search);
-  if (status !== 'loading' && search !== lastSearch) setLastSearch(search);
+  const [displayedSearch, setDisplayedSearch] = useState(search);
+  if (status !== 'loading' && search !== displayedSearch) setDisplayedSearch(search);
 
   return useMemo(() => {
-    if (!lastSearch) return { places: [] };
-    const { places, radiusM } = lastSearch;
+    if (!displayedSearch) return { places: [] };
+    const { places, radiusM } = displayedSearch;
     const isStillMatch = (place: NearbyPlace) =>
       matchesFilter(place, filter, now) && getDistanceM(center, place) <= radiusM;
 
@@ -31,5 +31,5 @@ export function useMapResults({ status, search }: SearchState, center: Coordinat
       places: status === 'loading' ? places.filter(isStillMatch) : places,
       circle: { center, radiusM },
     };
-  }, [lastSearch, status, filter, center, now]);
+  }, [displayedSearch, status, filter, center, now]);
 }

@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import type { Place, PlaceDetail } from '@/lib/api/schema';
 import { findCachedPlace, getPlaceQuery } from '@/lib/queries/placeQuery';
@@ -15,7 +15,6 @@ export interface PlaceDetailState {
 }
 
 export function usePlaceDetail(placeId: string): PlaceDetailState {
-  const client = useQueryClient();
   const isOnline = useIsOnline();
   const { data, isError, refetch } = useQuery(getPlaceQuery(placeId));
 
@@ -29,7 +28,7 @@ export function usePlaceDetail(placeId: string): PlaceDetailState {
   const detail = data ?? undefined;
   return {
     status: getStatus(),
-    place: data === undefined ? findCachedPlace(client, placeId) : detail,
+    place: data === undefined ? findCachedPlace(placeId) : detail,
     detail,
     retry: () => void refetch(),
   };

@@ -1,17 +1,13 @@
-import { useQueryClient } from '@tanstack/react-query';
-
 import { isUnreachableError } from '@/lib/api/errors';
 import type { Coordinates } from '@/lib/api/schema';
-import { type CompletedSearch, findLastSearch } from '@/lib/queries/searchQuery';
+import type { CompletedSearch } from '@/lib/queries/searchQuery';
 import { useServices } from '@/lib/services/services';
 import { type LocationFailure, refreshLocation } from '@/lib/stores/locationStore';
 import { useWatchedPlaces } from '@/lib/stores/watchedPlacesStore';
-import { matchesFilter } from '@/lib/utils/searchFilter';
-import { lockSearch } from '@/lib/utils/tiers';
 
 import { useIsOnline } from './useIsOnline';
+import { useLastSearch } from './useLastSearch';
 import { useNow } from './useNow';
-import { useTier } from './usePremium';
 import { useSearchCenter } from './useSearchCenter';
 import { useSearchFilter } from './useSearchFilter';
 import { useSearchQuery } from './useSearchQuery';
@@ -33,26 +29,17 @@ export interface PlaceSearch {
 /** Runs the search that Explore's area and filters describe, and decides what Explore shows. */
 export function usePlaceSearch(): PlaceSearch {
   const { location } = useServices();
-  const client = useQueryClient();
   const isOnline = useIsOnline();
   const now = useNow();
-  const tier = useTier();
   const filter = useSearchFilter();
   const { area, center, failure } = useSearchCenter();
   const { data, error, isFetching, refetch } = useSearchQuery(area, center, filter, now);
-
-  function findCachedSearch(): CompletedSearch | undefined {
-    const lastSearch = findLastSearch(client);
-    // No query observes this search, so locking it in the cache causes no render.
-    const search = lastSearch && tier === 'free' ? lockSearch(lastSearch) : lastSearch;
-    const places = search?.places.filter((place) => matchesFilter(place, filter, now));
-    return search && places?.length ? { ...search, places } : undefined;
-  }
+  const lastSearch = useLastSearch(filter, now);
 
   function getState(): SearchState {
     if (data) return { status: isOnline && !error ? 'current' : 'cached', search: data };
-    const cachedSearch = !isOnline || isUnreachableError(error) ? findCachedSearch() : undefined;
-    if (cachedSearch) return { status: 'cached', search: cachedSearch };
+    const isUnreachable = !isOnline || isUnreachableError(error);
+    if (isUnreachable && lastSearch) return { status: 'cached', search: lastSearch };
     if (!isOnline) return { status: 'offline' };
     if (error) return { status: 'error' };
     if (!center && failure) return { status: 'noLocation', failure };

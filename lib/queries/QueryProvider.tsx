@@ -1,11 +1,10 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { type PropsWithChildren, useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { useServices } from '@/lib/services/services';
 
-import { persistOptions, queryClient } from './queryClient';
+import { queryClient } from './queryClient';
 
 /** Provides the query cache, and tells it about connectivity and the app's foreground state. */
 export function QueryProvider({ children }: PropsWithChildren) {
@@ -23,9 +22,5 @@ export function QueryProvider({ children }: PropsWithChildren) {
     return () => subscription.remove();
   }, []);
 
-  return (
-    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
-      {children}
-    </PersistQueryClientProvider>
-  );
+  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }

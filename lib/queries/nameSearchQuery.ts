@@ -1,7 +1,7 @@
-import { type QueryClient, queryOptions } from '@tanstack/react-query';
+import { queryOptions } from '@tanstack/react-query';
 
 import { findPlacesByName } from '@/lib/api/nameSearch';
-import type { Coordinates, NameSearchResult } from '@/lib/api/schema';
+import type { Coordinates } from '@/lib/api/schema';
 
 export const NAME_SEARCH_QUERY_KEY = ['nameSearch'] as const;
 
@@ -11,10 +11,4 @@ export function getNameSearchQuery(query: string, center: Coordinates) {
     queryFn: ({ signal }) =>
       findPlacesByName({ query, centerLat: center.lat, centerLng: center.lng }, signal),
   });
-}
-
-export function getCachedNameSearches(client: QueryClient): NameSearchResult[] {
-  return client
-    .getQueriesData<NameSearchResult>({ queryKey: NAME_SEARCH_QUERY_KEY })
-    .flatMap(([, result]) => result ?? []);
 }

@@ -1,11 +1,11 @@
-import { type QueryClient, queryOptions } from '@tanstack/react-query';
+import { queryOptions } from '@tanstack/react-query';
 
 import { getPlace } from '@/lib/api/places';
 import type { Place } from '@/lib/api/schema';
 import { findSavedPlace, receivePlaces } from '@/lib/stores/savedPlacesStore';
 
-import { getCachedNameSearches } from './nameSearchQuery';
-import { getCachedSearches } from './searchQuery';
+import { findListedPlace, patchListedPlace } from './placeLists';
+import { queryClient } from './queryClient';
 
 export const PLACE_QUERY_KEY = ['place'] as const;
 
@@ -14,8 +14,9 @@ export function getPlaceQuery(placeId: string) {
     queryKey: [...PLACE_QUERY_KEY, placeId],
     queryFn: async ({ signal }) => {
       const detail = await getPlace(placeId, signal);
-      // A favorite's row must not contradict the detail that the user has just seen.
+      // No card may contradict the detail that the user has just seen.
       receivePlaces({ places: detail ? [detail] : [], retiredPlaceIds: detail ? [] : [placeId] });
+      if (detail) patchListedPlace(placeId, { dietTags: detail.dietTags });
       return detail;
     },
   });
@@ -27,9 +28,10 @@ export function getChangedCardKey(placeId: string) {
 }
 
 /** Returns a cached card of `placeId`. Every cache that holds cards is read here. */
-export function findCachedPlace(client: QueryClient, placeId: string): Place | undefined {
-  const searchResult = [...getCachedSearches(client), ...getCachedNameSearches(client)]
-    .flatMap((search) => search.places)
-    .find((place) => place.placeId === placeId);
-  return searchResult ?? findSavedPlace(placeId) ?? client.getQueryData(getChangedCardKey(placeId));
+export function findCachedPlace(placeId: string): Place | undefined {
+  return (
+    findListedPlace(placeId) ??
+    findSavedPlace(placeId) ??
+    queryClient.getQueryData(getChangedCardKey(placeId))
+  );
 }

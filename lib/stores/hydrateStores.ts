@@ -2,6 +2,7 @@ import { useAccountStore } from './accountStore';
 import { useDetailOpensStore } from './detailOpensStore';
 import { useEntitlementStore } from './entitlementStore';
 import { useFavoritesStore } from './favoritesStore';
+import { useLastSearchStore } from './lastSearchStore';
 import { useOnboardingStore } from './onboardingStore';
 import { usePreferencesStore } from './preferencesStore';
 import { useQueueStore } from './queueStore';
@@ -14,6 +15,7 @@ const PERSISTED_STORES = [
   useDetailOpensStore,
   useEntitlementStore,
   useFavoritesStore,
+  useLastSearchStore,
   useOnboardingStore,
   usePreferencesStore,
   useQueueStore,
@@ -21,9 +23,9 @@ const PERSISTED_STORES = [
   useSubscriptionsStore,
 ];
 
-/** Loads every persisted store. No screen renders before this resolves. */
+/** Loads every persisted store before the first screen. An unreadable one keeps its initial state. */
 export async function hydrateStores(): Promise<void> {
-  await Promise.all([
+  await Promise.allSettled([
     ...PERSISTED_STORES.map((store) => store.persist.rehydrate()),
     loadSavedPlaces(),
   ]);

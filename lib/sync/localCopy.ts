@@ -1,4 +1,5 @@
 import { applyQueuedFavorites, useFavoritesStore } from '@/lib/stores/favoritesStore';
+import { setLastSearch } from '@/lib/stores/lastSearchStore';
 import { receivePreferences, usePreferencesStore } from '@/lib/stores/preferencesStore';
 import { getActivePayloads } from '@/lib/stores/queueStore';
 import { pruneSavedPlaces } from '@/lib/stores/savedPlacesStore';
@@ -10,8 +11,10 @@ export function replayQueue(): void {
   pruneSavedPlaces();
 }
 
-/** Forgets the favorites and preferences. `replayQueue` restores those that are still queued. */
+/** Deletes the favorites and preferences. `replayQueue` restores those that are still queued. */
 export function clearLocalCopy(): void {
   useFavoritesStore.setState(useFavoritesStore.getInitialState());
   usePreferencesStore.setState(usePreferencesStore.getInitialState());
+  // Its filter holds the account's diets.
+  setLastSearch(null);
 }

@@ -2,7 +2,7 @@ import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypt
 
 import { createSession, deleteUser, renewSession, revokeSession } from '@/lib/api/auth';
 import type { AuthProvider } from '@/lib/api/schema';
-import { clearQueryCache } from '@/lib/queries/queryClient';
+import { queryClient } from '@/lib/queries/queryClient';
 import type { Services } from '@/lib/services/services';
 import type { TokenStorage } from '@/lib/services/tokenStorage';
 import {
@@ -94,6 +94,7 @@ export async function deleteAccount(tokenStorage: TokenStorage): Promise<void> {
   clearLocalCopy();
   useAccountStore.setState(useAccountStore.getInitialState());
   replayQueue();
-  // The stored search names the account's diets.
-  await Promise.allSettled([tokenStorage.deleteToken(), clearQueryCache()]);
+  queryClient.clear();
+  // A token that is not deleted here is discarded at the next start.
+  await Promise.allSettled([tokenStorage.deleteToken()]);
 }

@@ -1,14 +1,23 @@
 import { screen } from '@testing-library/react-native';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
-import { getPlaceNames, killApp, launchApp, pressControl, renderApp } from '../../support/app';
+import { openTab } from '../../support/account';
+import {
+  advanceTime,
+  getPlaceNames,
+  killApp,
+  launchApp,
+  pressControl,
+  renderApp,
+} from '../../support/app';
 import { buildPlace, buildTag } from '../../support/builders';
 import { server, stubSearch } from '../../support/server';
 import { services, setOnline } from '../../support/services';
 
-async function restartOffline() {
+async function restartOffline(delayMs = 2 * millisecondsInHour) {
   await killApp();
   await setOnline(false);
-  jest.setSystemTime(Date.now() + 2 * 3_600_000);
+  jest.setSystemTime(Date.now() + delayMs);
   await launchApp();
 }
 
@@ -22,6 +31,50 @@ test('a restart shows the last results, labelled with their area, diets and age'
   expect(await screen.findByText('Tokyo · Vegan · updated about 2 hours ago')).toBeOnTheScreen();
   expect(screen.getByText('Offline')).toBeOnTheScreen();
   expect(getPlaceNames()).toEqual(['Maison Zaatar']);
+});
+
+test('the last results stay while the app runs offline for two days', async () => {
+  await renderApp();
+  await screen.findByText('Maison Zaatar');
+  services.location.hasPermission.mockResolvedValue(false);
+  await killApp();
+  await setOnline(false);
+  await launchApp('/profile');
+  await advanceTime(2 * millisecondsInDay);
+
+  await openTab('/');
+  expect(getPlaceNames()).toEqual(['Maison Zaatar']);
+});
+
+test('a search made after the clock was set back is the one that a restart shows', async () => {
+  await renderApp();
+  await screen.findByText('Maison Zaatar');
+  jest.setSystemTime(Date.now() - millisecondsInHour);
+  stubSearch({ places: [buildPlace({ name: 'Sarrasin' })] });
+  await pressControl('Vegan', 'checkbox');
+  await screen.findByText('Sarrasin');
+  await restartOffline();
+
+  expect(getPlaceNames()).toEqual(['Sarrasin']);
+});
+
+test('the last results expire 30 days after their search, however often the app starts', async () => {
+  await renderApp();
+  await screen.findByText('Maison Zaatar');
+  await restartOffline(29 * millisecondsInDay);
+  expect(getPlaceNames()).toEqual(['Maison Zaatar']);
+
+  await restartOffline(2 * millisecondsInDay);
+  expect(getPlaceNames()).toEqual([]);
+});
+
+test('Reset brings back a saved diet offline', async () => {
+  await renderApp({ diets: ['vegan'] });
+  await pressControl('Vegan', 'checkbox');
+  await setOnline(false);
+  await pressControl('Reset');
+
+  expect(screen.getByRole('checkbox', { name: 'Vegan' })).toBeChecked();
 });
 
 test('cached results leave out places that fail the saved diets', async () => {
@@ -59,6 +112,8 @@ test('a first start without a connection searches on reconnect', async () => {
 
 test.each([
   ['a timeout', (handler) => handler.timeout()],
+  ['a bad gateway', (handler) => handler.reply(502)],
+  ['a gateway timeout', (handler) => handler.reply(504)],
   ['a provider outage', (handler) => handler.reply(503, { code: 'provider_unavailable' })],
 ])('%s shows the cached places that fit the new filter', async (_, stubFailure) => {
   stubSearch({ places: [buildPlace({ name: 'Steak Frites', dietTags: [] }), buildPlace()] });

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { getServerPlaceIds, openTab, pressHeart, renderSignedIn } from '../../support/account';
@@ -112,4 +113,12 @@ test('opening a favorite updates its row', async () => {
 
   await pressControl('Back');
   expect(screen.getByTestId('favorite-row')).toHaveTextContent(/Temporarily closed/);
+});
+
+test('a stored card that cannot be read is downloaded again', async () => {
+  await renderSignedIn({ favorites: [buildFavorite('Sarrasin')] });
+  await AsyncStorage.setItem('sumac.savedPlace.v1.Sarrasin', '{"placeId":');
+  await restartAfter(0);
+
+  expect(getPlaceNames()).toEqual(['Sarrasin']);
 });

@@ -1,15 +1,22 @@
 import { screen } from '@testing-library/react-native';
 
 import { openTab, renderSignedIn, signOut } from '../../support/account';
-import { advanceTime, pressControl, renderApp } from '../../support/app';
+import { advanceTime, getPlaceNames, pressControl, renderApp } from '../../support/app';
+import { EXPIRES_AT, GRACE_ENDS_AT } from '../../support/billingServer';
 import { buildPlace, createDeferred } from '../../support/builders';
 import { PLACE_LINK, renderDetail } from '../../support/detail';
 import { DIRECTIONS_URL, PREMIUM_ROUTE, renderDirections } from '../../support/directions';
 import { advanceFrame, isInCameraRegion, renderMap, showMap } from '../../support/map';
 import { buildPhotos, buildReview, stubPlaceDetail } from '../../support/places';
-import { buildPlaces, expireSession, pressSubscribe, renderPremium } from '../../support/premium';
-import { server, stubRoutes, stubSearch } from '../../support/server';
-import { setOnline } from '../../support/services';
+import {
+  buildPlaces,
+  expireSession,
+  pressSubscribe,
+  renderPremium,
+  restartApp,
+} from '../../support/premium';
+import { server, stallRequests, stubRoutes, stubSearch } from '../../support/server';
+import { services, setOnline } from '../../support/services';
 
 const PREMIUM_SEARCH = { radiusM: 10_000, limit: 60 };
 
@@ -106,6 +113,17 @@ describe('cached Premium content', () => {
     expect(screen.queryByText(premiumText)).toBeNull();
   });
 
+  test('signing out locks results that arrived before the entitlement', async () => {
+    stallRequests('/me/entitlement');
+    await renderPremium('/');
+    await screen.findByText(/^60 places within 10 km/);
+    await setOnline(false);
+    await signOut();
+
+    await openTab('/');
+    expect(screen.getByText(/^20 places within 3 km/)).toBeOnTheScreen();
+  });
+
   test('a Premium response that arrives after the session ended is discarded', async () => {
     const response = createDeferred();
     server.onGet('/directions').reply(() => response.promise);
@@ -118,4 +136,18 @@ describe('cached Premium content', () => {
     await advanceTime(100);
     expect(screen.getByText('Unlock directions')).toBeOnTheScreen();
   });
+});
+
+test('a stored Premium search shrinks to the free radius when the grace period ends', async () => {
+  jest.setSystemTime(EXPIRES_AT - 3_600_000);
+  stubSearch({ radiusM: 10_000, limit: 60, places: buildPlaces(10, 1_000) });
+  await renderPremium('/');
+  await screen.findByText('Place 1');
+  await setOnline(false);
+  services.location.hasPermission.mockResolvedValue(false);
+  await restartApp('/', GRACE_ENDS_AT - 1);
+  expect(getPlaceNames()).toHaveLength(10);
+
+  await advanceTime(1);
+  expect(getPlaceNames()).toEqual(['Place 1', 'Place 2', 'Place 3']);
 });

@@ -1,9 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { openTab, pressHeart, renderSignedIn, signInAs, signOut } from '../../support/account';
 import { getAccount, getSessionTokens } from '../../support/accountServer';
-import { getPlaceNames, killApp, pressControl, renderApp } from '../../support/app';
+import { getPlaceNames, killApp, pressControl, readStorage, renderApp } from '../../support/app';
 import { buildFavorite } from '../../support/favorites';
 import { getRequests, server } from '../../support/server';
 import { services } from '../../support/services';
@@ -53,8 +52,7 @@ test("deletion leaves none of the account's data or queued changes on the phone"
 
   await confirmDeletion();
   await killApp();
-  const rows = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-  expect(JSON.stringify(rows)).not.toMatch(/Sarrasin|Komorebi|kosher|user-\d/);
+  expect(await readStorage()).not.toMatch(/Sarrasin|Komorebi|kosher|user-\d/);
   expect(await services.tokenStorage.getToken()).toBeNull();
 });
 

@@ -2,14 +2,16 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, Screen } from '@/lib/components/ui';
-import { clearQueryCache } from '@/lib/queries/queryClient';
+import { queryClient } from '@/lib/queries/queryClient';
+import { setLastSearch } from '@/lib/stores/lastSearchStore';
 
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
   const { t } = useTranslation();
 
   async function handleRetry() {
     // A cached response may have caused the error, and would cause it again.
-    await clearQueryCache();
+    queryClient.clear();
+    setLastSearch(null);
     await retry();
   }
 
