@@ -11,18 +11,23 @@ import { useIsCompactScreen } from '@/lib/hooks/useIsCompactScreen';
 import { useServices } from '@/lib/services/services';
 import { requestLocation } from '@/lib/stores/locationStore';
 import { completeOnboarding, useOnboardingStore } from '@/lib/stores/onboardingStore';
-import { updatePreferences } from '@/lib/stores/preferencesStore';
+import { updatePreferences, usePreferencesStore } from '@/lib/stores/preferencesStore';
+import { hasSameDiets } from '@/lib/utils/diets';
 
 export default function OnboardingScreen() {
   const { t } = useTranslation();
   const { location } = useServices();
   const isComplete = useOnboardingStore((state) => state.isComplete);
-  const [diets, setDiets] = useState<Diet[]>([]);
+  // A link defers onboarding, so the user may have saved diets already.
+  const savedDiets = usePreferencesStore((state) => state.diets);
+  const [draftDiets, setDraftDiets] = useState<Diet[] | null>(null);
   const isCompact = useIsCompactScreen();
   if (isComplete) return <Redirect href="/" />;
 
   function handleContinue() {
-    if (diets.length > 0) updatePreferences({ diets });
+    if (draftDiets && !hasSameDiets(draftDiets, savedDiets)) {
+      updatePreferences({ diets: draftDiets });
+    }
     void requestLocation(location);
     completeOnboarding();
   }
@@ -46,7 +51,7 @@ export default function OnboardingScreen() {
         <Text color="muted" className="mb-5 mt-2">
           {t('onboarding.message')}
         </Text>
-        <DietGrid diets={diets} onChange={setDiets} />
+        <DietGrid diets={draftDiets ?? savedDiets} onChange={setDraftDiets} />
       </ScrollView>
       <View className="gap-3 px-gutter py-3">
         <Text variant="caption" color="muted" className="text-center">

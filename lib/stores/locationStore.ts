@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { create } from 'zustand';
 
 import type { Coordinates } from '@/lib/api/schema';
@@ -5,7 +6,9 @@ import type { LocationService } from '@/lib/services/location';
 import { getDistanceM } from '@/lib/utils/distance';
 
 const FIX_TIMEOUT_MS = 10_000;
-/** A smaller movement is mostly noise, and would repeat the search for nothing. */
+/** A failed fix keeps a position up to this age, so that a route survives a tunnel or a building. */
+const MAX_POSITION_AGE_MS = 10 * millisecondsInMinute;
+/** A smaller movement is within the error of a fix, and must not repeat the search. */
 const MIN_MOVEMENT_M = 50;
 
 export type LocationFailure = 'denied' | 'unavailable';
@@ -19,26 +22,36 @@ interface LocationState {
 export const useLocationStore = create<LocationState>(() => ({ position: null, failure: null }));
 
 let latestAttemptId = 0;
+/** Epoch milliseconds. */
+let lastFixAt = 0;
 
 function setPosition(position: Coordinates): void {
+  lastFixAt = Date.now();
   const previous = useLocationStore.getState().position;
   if (previous && getDistanceM(previous, position) < MIN_MOVEMENT_M) return;
   useLocationStore.setState({ position, failure: null });
 }
 
+function setFailure(failure: LocationFailure): void {
+  const hasRecentPosition =
+    useLocationStore.getState().position !== null && Date.now() - lastFixAt <= MAX_POSITION_AGE_MS;
+  if (failure === 'unavailable' && hasRecentPosition) return;
+  useLocationStore.setState({ position: null, failure });
+}
+
 /** Updates the position without a prompt. A fix that arrives after the timeout still counts. */
 export async function refreshLocation(location: LocationService): Promise<void> {
   const attemptId = ++latestAttemptId;
-  const setFailure = (failure: LocationFailure) => {
-    if (attemptId === latestAttemptId) useLocationStore.setState({ position: null, failure });
+  const failAttempt = (failure: LocationFailure) => {
+    if (attemptId === latestAttemptId) setFailure(failure);
   };
 
-  const timer = setTimeout(() => setFailure('unavailable'), FIX_TIMEOUT_MS);
+  const timer = setTimeout(() => failAttempt('unavailable'), FIX_TIMEOUT_MS);
   try {
     if (await location.hasPermission()) setPosition(await location.getPosition());
-    else setFailure('denied');
+    else failAttempt('denied');
   } catch {
-    setFailure('unavailable');
+    failAttempt('unavailable');
   } finally {
     clearTimeout(timer);
   }

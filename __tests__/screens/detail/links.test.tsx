@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { killApp, launchApp, pressControl, renderApp } from '../../support/app';
 import { findDetailHeading, PLACE_LINK, renderDetail } from '../../support/detail';
 import { stubPlaceDetail } from '../../support/places';
+import { getLastParams } from '../../support/server';
 import { services } from '../../support/services';
 
 test("Share sends the place's link, and nothing about the user", async () => {
@@ -39,7 +40,7 @@ test.each([
   },
 );
 
-test('onboarding that a link put off shows at the next ordinary start', async () => {
+test('onboarding that a link deferred shows at the next ordinary start', async () => {
   stubPlaceDetail();
   await launchApp(PLACE_LINK);
   await findDetailHeading();
@@ -48,6 +49,21 @@ test('onboarding that a link put off shows at the next ordinary start', async ()
   await launchApp();
 
   expect(await screen.findByRole('button', { name: 'Continue' })).toBeOnTheScreen();
+});
+
+test('onboarding that a link deferred keeps the diets that were saved since', async () => {
+  stubPlaceDetail();
+  await launchApp(PLACE_LINK);
+  await findDetailHeading();
+  await pressControl('Back');
+  await pressControl('Gluten-free', 'checkbox');
+  await pressControl('Save as my diets');
+  await killApp();
+  await launchApp();
+  await pressControl('Vegan', 'checkbox');
+  await pressControl('Continue');
+
+  expect(getLastParams('/places/search').diets).toBe('vegan,gluten_free');
 });
 
 test('a link that arrives over another place opens its own place', async () => {

@@ -87,6 +87,14 @@ test('a loaded route stays while the device moves offline', async () => {
   expect(screen.getByText('4 min')).toBeOnTheScreen();
 });
 
+test('a loaded route stays when the next fix fails', async () => {
+  await renderDirections();
+  services.location.getPosition.mockRejectedValue(new Error('the device has no fix'));
+  await returnToForeground();
+
+  expect(screen.getByText('4 min')).toBeOnTheScreen();
+});
+
 test('an unknown place is no longer available', async () => {
   server.onGet('/places/Maison-Zaatar').reply(404, { code: 'place_not_found' });
   await renderApp({ url: DIRECTIONS_URL });

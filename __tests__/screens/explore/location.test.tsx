@@ -26,6 +26,16 @@ test('a failed fix shows the fallback', async () => {
   expect(await screen.findByText("We can't find your location")).toBeOnTheScreen();
 });
 
+test('a failed fix discards a position that is over 10 minutes old', async () => {
+  await renderApp();
+  await screen.findByText('Maison Zaatar');
+  jest.setSystemTime(Date.now() + 11 * 60_000);
+  services.location.getPosition.mockRejectedValue(new Error('the device has no fix'));
+  await returnToForeground();
+
+  expect(await screen.findByText("We can't find your location")).toBeOnTheScreen();
+});
+
 describe('with permission denied', () => {
   beforeEach(async () => {
     services.location.hasPermission.mockResolvedValue(false);
