@@ -5,13 +5,13 @@ import { ScrollView, View } from 'react-native';
 import type { Diet } from '@/lib/api/schema';
 import { DietGrid } from '@/lib/components/diets/DietGrid';
 import { Button, Sheet } from '@/lib/components/ui';
-import { updatePreferences, usePreferencesStore } from '@/lib/stores/preferencesStore';
+import { updatePreferences, useSavedDiets } from '@/lib/stores/preferencesStore';
 import { goBack } from '@/lib/utils/navigation';
 
 /** Diets change only on Save, so that a stray tap cannot alter them on every device. */
 export default function DietsSheet() {
   const { t } = useTranslation();
-  const savedDiets = usePreferencesStore((state) => state.diets);
+  const savedDiets = useSavedDiets();
   const [draftDiets, setDraftDiets] = useState<Diet[] | null>(null);
 
   function handleSave() {

@@ -8,7 +8,7 @@ import { useTextQuery } from '@/lib/hooks/useTextQuery';
 
 export default function FindScreen() {
   const { t } = useTranslation();
-  const { query, isSettled, fieldProps } = useTextQuery();
+  const { query, isDebounced, fieldProps } = useTextQuery();
   const { area, center, failure } = useSearchCenter();
 
   function renderContent() {
@@ -23,7 +23,7 @@ export default function FindScreen() {
       );
     }
     if (!center) return <NameResultsSkeleton />;
-    return <NameResults query={query} center={center} isSettled={isSettled} />;
+    return <NameResults query={query} center={center} isDebounced={isDebounced} />;
   }
 
   return (

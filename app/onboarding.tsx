@@ -11,7 +11,7 @@ import { useIsCompactScreen } from '@/lib/hooks/useIsCompactScreen';
 import { useServices } from '@/lib/services/services';
 import { requestLocation } from '@/lib/stores/locationStore';
 import { completeOnboarding, useOnboardingStore } from '@/lib/stores/onboardingStore';
-import { updatePreferences, usePreferencesStore } from '@/lib/stores/preferencesStore';
+import { updatePreferences, useSavedDiets } from '@/lib/stores/preferencesStore';
 import { hasSameDiets } from '@/lib/utils/diets';
 
 export default function OnboardingScreen() {
@@ -19,7 +19,7 @@ export default function OnboardingScreen() {
   const { location } = useServices();
   const isComplete = useOnboardingStore((state) => state.isComplete);
   // A link defers onboarding, so the user may have saved diets already.
-  const savedDiets = usePreferencesStore((state) => state.diets);
+  const savedDiets = useSavedDiets();
   const [draftDiets, setDraftDiets] = useState<Diet[] | null>(null);
   const isCompact = useIsCompactScreen();
   if (isComplete) return <Redirect href="/" />;

@@ -15,7 +15,7 @@ import { goBack } from '@/lib/utils/navigation';
 export default function PaywallScreen() {
   const { t } = useTranslation();
 
-  // The server may have locked the content that led here before the app learned why.
+  // The server may have locked content while the stored entitlement is still Premium.
   useEffect(() => refreshEntitlement(), []);
 
   return (

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { TripForm } from '@/lib/components/favorites/TripForm';
+import { ChooseTripForm } from '@/lib/components/trips/ChooseTripForm';
 import { Sheet, Text } from '@/lib/components/ui';
 import { useFavoritesStore } from '@/lib/stores/favoritesStore';
 import { findSavedPlace } from '@/lib/stores/savedPlacesStore';
@@ -15,7 +15,7 @@ export default function TripLabelSheet() {
   return (
     <Sheet title={t('favorites.trip.title')} subtitle={findSavedPlace(placeId)?.name}>
       {isFavorite(version) ? (
-        <TripForm favorite={version} />
+        <ChooseTripForm favorite={version} />
       ) : (
         <Text color="muted" className="px-gutter pb-8 pt-2">
           {t('favorites.trip.notSaved')}

@@ -14,7 +14,7 @@ const getRank = (version) => [
   version.createdAt,
 ];
 
-function pickWinner(first, second) {
+function pickLatestVersion(first, second) {
   const [firstRank, secondRank] = [getRank(first), getRank(second)];
   const index = firstRank.findIndex((value, rankIndex) => value !== secondRank[rankIndex]);
   return secondRank[index] > firstRank[index] ? second : first;
@@ -22,11 +22,14 @@ function pickWinner(first, second) {
 
 /** Returns the favorite `list` with `changes` merged in. */
 export function mergeIntoList(list, changes) {
-  const winners = new Map();
+  const latestVersions = new Map();
   for (const version of [...list.favorites, ...list.tombstones, ...changes]) {
-    winners.set(version.placeId, pickWinner(winners.get(version.placeId) ?? version, version));
+    latestVersions.set(
+      version.placeId,
+      pickLatestVersion(latestVersions.get(version.placeId) ?? version, version),
+    );
   }
-  const versions = [...winners.values()];
+  const versions = [...latestVersions.values()];
   return {
     favorites: versions.filter((version) => !isTombstone(version)),
     tombstones: versions.filter(isTombstone),

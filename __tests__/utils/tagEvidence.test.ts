@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { dietValues } from '@/lib/api/schema';
-import { foldTags } from '@/lib/utils/tagEvidence';
+import { partitionTags } from '@/lib/utils/tagEvidence';
 
 import { buildTag, NOW } from '../support/builders';
 
@@ -23,23 +23,23 @@ const tagsArbitrary = dietsArbitrary.chain((diets) =>
   ),
 );
 
-test("no warning and none of the user's diets is ever folded", () => {
+test("no warning and none of the user's diets is ever collapsed", () => {
   fc.assert(
     fc.property(tagsArbitrary, dietsArbitrary, (tags, userDiets) =>
-      foldTags(tags, userDiets, Date.parse(NOW)).foldedTags.every(
+      partitionTags(tags, userDiets, Date.parse(NOW)).collapsedTags.every(
         (tag) => !tag.isWarningExpected && !userDiets.includes(tag.diet),
       ),
     ),
   );
 });
 
-test('each tag is either visible or folded', () => {
+test('each tag is either visible or collapsed', () => {
   const getSortedDiets = (tags) => tags.map(({ diet }) => diet).sort();
 
   fc.assert(
     fc.property(tagsArbitrary, dietsArbitrary, (tags, userDiets) => {
-      const { visibleTags, foldedTags } = foldTags(tags, userDiets, Date.parse(NOW));
-      expect(getSortedDiets([...visibleTags, ...foldedTags])).toEqual(getSortedDiets(tags));
+      const { visibleTags, collapsedTags } = partitionTags(tags, userDiets, Date.parse(NOW));
+      expect(getSortedDiets([...visibleTags, ...collapsedTags])).toEqual(getSortedDiets(tags));
     }),
   );
 });

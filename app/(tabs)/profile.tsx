@@ -5,7 +5,8 @@ import { PremiumEntry } from '@/lib/components/premium/PremiumEntry';
 import { AboutSection } from '@/lib/components/profile/AboutSection';
 import { AccountActions } from '@/lib/components/profile/AccountActions';
 import { AccountCard } from '@/lib/components/profile/AccountCard';
-import { DietSection, UnitsSection } from '@/lib/components/profile/PreferenceSections';
+import { SavedDietsSection } from '@/lib/components/profile/SavedDietsSection';
+import { UnitsSection } from '@/lib/components/profile/UnitsSection';
 import { Screen, Text } from '@/lib/components/ui';
 
 export default function ProfileScreen() {
@@ -19,7 +20,7 @@ export default function ProfileScreen() {
         </Text>
         <AccountCard />
         <PremiumEntry />
-        <DietSection />
+        <SavedDietsSection />
         <UnitsSection />
         <AboutSection />
         <AccountActions />

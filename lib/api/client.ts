@@ -33,7 +33,7 @@ apiClient.interceptors.response.use(undefined, (error: unknown) => {
   const config = isUnauthorized ? error.config : undefined;
   if (!config?.headers.Authorization) throw error;
 
-  // The refusal of an earlier token says nothing about the current one.
+  // A 401 for a previous token must not end the current session.
   if (config.headers.Authorization === getAuthorization(getSessionToken())) endSession('expired');
   // Without a token a public route succeeds, and any other answers 401 again.
   return apiClient.request({ ...config, headers: { ...config.headers, Authorization: null } });

@@ -45,7 +45,7 @@ export async function uploadReceipt(
 }
 
 /** Returns the store's active subscription, if `userId` bought or restored it on this device. */
-async function findOwnPurchase(userId: string, billing: Billing): Promise<StorePurchase | null> {
+async function findUserPurchase(userId: string, billing: Billing): Promise<StorePurchase | null> {
   const subscriptionIds = getSubscriptions(userId).map(({ subscriptionId }) => subscriptionId);
   if (subscriptionIds.length === 0) return null;
   const purchase = await billing.currentEntitlement();
@@ -65,6 +65,6 @@ export async function syncEntitlement(
   if (isPremiumOnServer(userId)) return;
 
   // A subscription that has ended on the server and is active in the store has renewed.
-  const renewal = await findOwnPurchase(userId, billing);
+  const renewal = await findUserPurchase(userId, billing);
   if (renewal && !signal?.aborted) await uploadReceipt(storeReceipt(userId, renewal), signal);
 }

@@ -11,7 +11,7 @@ import { showToast } from '@/lib/stores/toastStore';
 import { useTextQuery } from './useTextQuery';
 
 /** A suggestion has no coordinates until it is chosen. */
-export type CityOption = CitySuggestion | City;
+type CityOption = CitySuggestion | City;
 
 function getCityOptionsQuery(query: string, autocompleteSession: string) {
   const language = getLanguage();
@@ -32,12 +32,12 @@ export function useCitySearch(onSelect: (city: City) => void) {
   const { t } = useTranslation();
   const client = useQueryClient();
   const [autocompleteSession] = useState(randomUUID);
-  const { query, isSettled, fieldProps } = useTextQuery();
+  const { query, isDebounced, fieldProps } = useTextQuery();
   const optionsQuery = getCityOptionsQuery(query ?? '', autocompleteSession);
 
   const options = useQuery({
     ...optionsQuery,
-    enabled: query !== null && isSettled,
+    enabled: query !== null && isDebounced,
     // Keeps the list steady between keystrokes. An empty list would read as "City not found".
     placeholderData: (previous) => (previous?.length ? previous : undefined),
   });

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 
 import { goBack } from '@/lib/utils/navigation';
 
-/** While `hasDraft`, holds the screen open until the user confirms in a `Dialog`. */
+/** While `hasDraft`, prevents the screen's removal until the user confirms in a `Dialog`. */
 export function useDiscardGuard(hasDraft: boolean) {
   const navigation = useNavigation();
   const isSavedRef = useRef(false);

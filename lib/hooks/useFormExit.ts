@@ -3,7 +3,7 @@ import { showToast } from '@/lib/stores/toastStore';
 
 import { useDiscardGuard } from './useDiscardGuard';
 
-/** The two ways out of a `SheetForm`: a confirmed discard, and a successful submission. */
+/** Closes a `SheetForm` after a confirmed discard or a successful submission. */
 export function useFormExit(hasDraft: boolean) {
   const { haptics } = useServices();
   const { closeAfterSave, dialogProps } = useDiscardGuard(hasDraft);

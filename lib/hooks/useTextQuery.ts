@@ -22,7 +22,7 @@ export function useTextQuery() {
     /** Null while the text is too short or too long. */
     query,
     /** False while the user is still typing. */
-    isSettled: useDebouncedValue(query, DEBOUNCE_MS) === query,
+    isDebounced: useDebouncedValue(query, DEBOUNCE_MS) === query,
     fieldProps: {
       value: text,
       onChangeText: setText,

@@ -12,8 +12,8 @@ import { applyVisit } from '@/lib/utils/visits';
 import { useUserDiets } from './useUserDiets';
 
 /**
- * Holds the answers of the I Ate Here sheet. Only what the user taps is state, and it is laid over
- * their earlier answers, so those can arrive at any time.
+ * Holds the answers of the I Ate Here sheet. Only the user's edits are state, and they override
+ * the earlier answers, so those can arrive at any time.
  */
 export function useVisitDraft({ placeId, name, dietTags }: Place) {
   const { data: contribution } = useQuery(getContributionQuery(useSignedInUserId(), placeId));

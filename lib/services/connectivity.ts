@@ -9,7 +9,7 @@ export interface Connectivity {
 
 export const deviceConnectivity: Connectivity = {
   subscribe(listener) {
-    // The reachability check polls a third-party host, and says nothing about our server.
+    // The reachability check polls a third-party host, and does not test our server.
     configure({ reachabilityShouldRun: () => false });
     const unsubscribeFromNetwork = addEventListener((state) =>
       listener(state.isConnected !== false),

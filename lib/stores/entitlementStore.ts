@@ -19,7 +19,7 @@ export function selectExpiry(state: EntitlementState, userId: string | null): nu
   return state.userId === userId ? state.expiresAt : null;
 }
 
-/** Reports whether the server's last answer about `userId` was Premium, whatever the clock says. */
+/** Reports whether the last entitlement response for `userId` was Premium, even if it has expired. */
 export function isPremiumOnServer(userId: string): boolean {
   return selectExpiry(useEntitlementStore.getState(), userId) !== null;
 }

@@ -4,7 +4,7 @@ import type { City, Coordinates, Diet, NearestMatch } from '@/lib/api/schema';
 import type { FilterFlag, FilterFlags } from '@/lib/api/search';
 import { hasSameDiets } from '@/lib/utils/diets';
 
-import { usePreferencesStore } from './preferencesStore';
+import { usePreferencesStore, useSavedDiets } from './preferencesStore';
 import { addRecentCity } from './recentCitiesStore';
 
 type NamedArea = { kind: 'device' } | { kind: 'city'; name: string; center: Coordinates };
@@ -33,7 +33,7 @@ export const useExploreStore = create<ExploreState>(() => ({
 
 /** Returns the diets that Explore searches for. */
 export function useActiveDiets(): Diet[] {
-  const savedDiets = usePreferencesStore((state) => state.diets);
+  const savedDiets = useSavedDiets();
   return useExploreStore((state) => state.dietOverride) ?? savedDiets;
 }
 

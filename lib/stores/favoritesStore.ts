@@ -21,7 +21,7 @@ export const useFavoritesStore = createPersistedStore<{ versions: VersionsByPlac
 
 const getVersions = () => useFavoritesStore.getState().versions;
 const getQueueKey = (placeId: string) => `favorite:${placeId}`;
-const stampEdit = (placeId: string) =>
+const getEditTimestamp = (placeId: string) =>
   getNextTimestamp(Date.now(), getVersions()[placeId]?.updatedAt);
 
 export function useFavorites(): Favorite[] {
@@ -58,7 +58,7 @@ export function receiveFavorites({ favorites, tombstones }: FavoriteList): void 
 }
 
 export function addFavorite(placeId: string): void {
-  const updatedAt = stampEdit(placeId);
+  const updatedAt = getEditTimestamp(placeId);
   const payload = { placeId, tripLabel: null, createdAt: updatedAt, updatedAt };
   enqueueChange({ kind: 'favorite', key: getQueueKey(placeId), payload });
   applyQueuedFavorites();
@@ -69,7 +69,7 @@ function updateFavorites(favorites: Favorite[]): void {
     favorites.map((favorite) => ({
       kind: 'favorite',
       key: getQueueKey(favorite.placeId),
-      payload: { ...favorite, updatedAt: stampEdit(favorite.placeId) },
+      payload: { ...favorite, updatedAt: getEditTimestamp(favorite.placeId) },
     })),
   );
   applyQueuedFavorites();
@@ -87,7 +87,7 @@ export function setTripLabel(placeIds: string[], tripLabel: string | null): void
 }
 
 export function removeFavorite(placeId: string): void {
-  const payload = { placeId, updatedAt: stampEdit(placeId) };
+  const payload = { placeId, updatedAt: getEditTimestamp(placeId) };
   enqueueEdits([{ kind: 'favoriteRemoval', key: getQueueKey(placeId), payload }]);
   applyQueuedFavorites();
 }

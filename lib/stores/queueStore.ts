@@ -8,24 +8,24 @@ import type { Visit } from '@/lib/utils/visits';
 import { useAccountStore } from './accountStore';
 import { createPersistedStore } from './createPersistedStore';
 
-/** The payload of each kind of entry. `ENTRY_KINDS` says how each is sent. */
-export interface Payloads {
+/** The payload of each kind of entry. `ENTRY_SENDERS` says how each is sent. */
+export interface EntryPayloads {
   favorite: Favorite;
   favoriteRemoval: FavoriteTombstone;
   preferences: Preferences;
   visit: Visit;
 }
 
-export type EntryKind = keyof Payloads;
+export type EntryKind = keyof EntryPayloads;
 
-export interface Change<Kind extends EntryKind = EntryKind> {
+interface QueueChange<Kind extends EntryKind = EntryKind> {
   kind: Kind;
   /** Names what is changed. A change replaces its user's queued change with the same key. */
   key: string;
-  payload: Payloads[Kind];
+  payload: EntryPayloads[Kind];
 }
 
-export interface QueueEntry<Kind extends EntryKind = EntryKind> extends Change<Kind> {
+export interface QueueEntry<Kind extends EntryKind = EntryKind> extends QueueChange<Kind> {
   id: string;
   /** The only account that may receive the entry, or null for the next one that signs in. */
   userId: string | null;
@@ -51,13 +51,13 @@ function appendEntries(newEntries: NewEntry[]): void {
 }
 
 /** Queues `change` for the current account, or while signed out for the next one. */
-export function enqueueChange<Kind extends EntryKind>(change: Change<Kind>): void {
+export function enqueueChange<Kind extends EntryKind>(change: QueueChange<Kind>): void {
   const { user, status } = useAccountStore.getState();
   appendEntries([{ ...change, userId: user && status !== 'signedOut' ? user.id : null }]);
 }
 
 /** Queues `changes` to existing items in one write, each for the account that its item came from. */
-export function enqueueEdits<Kind extends EntryKind>(changes: Change<Kind>[]): void {
+export function enqueueEdits<Kind extends EntryKind>(changes: QueueChange<Kind>[]): void {
   const { user } = useAccountStore.getState();
   const { entries } = useQueueStore.getState();
   const signedOutKeys = new Set(
@@ -78,7 +78,7 @@ export function getActiveEntries(): QueueEntry[] {
   return entries.filter(({ userId }) => userId === null || userId === user?.id);
 }
 
-export function getActivePayloads<Kind extends EntryKind>(kind: Kind): Payloads[Kind][] {
+export function getActivePayloads<Kind extends EntryKind>(kind: Kind): EntryPayloads[Kind][] {
   return getActiveEntries()
     .filter((entry): entry is QueueEntry<Kind> => entry.kind === kind)
     .map((entry) => entry.payload);

@@ -4,7 +4,7 @@ import { useAccountStore } from './accountStore';
 import { createPersistedStore } from './createPersistedStore';
 
 /** A store subscription that was bought or restored on this device. */
-export interface Subscription {
+interface Subscription {
   subscriptionId: string;
   /** The only account for which its receipts are sent in the background. */
   userId: string;

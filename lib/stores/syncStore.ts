@@ -1,12 +1,12 @@
 import { create } from 'zustand';
 
-export type Resource = 'preferences' | 'favorites';
+export type SyncResource = 'preferences' | 'favorites';
 
-const RESOURCES: Resource[] = ['preferences', 'favorites'];
+const RESOURCES: SyncResource[] = ['preferences', 'favorites'];
 
 interface SyncState {
   /** The resources to fetch, because another device may have changed them. */
-  staleResources: Resource[];
+  staleResources: SyncResource[];
   /** Queue entries that the server refused. They stay on the device, and sync skips them. */
   refusedIds: ReadonlySet<string>;
   isRunning: boolean;
@@ -22,7 +22,7 @@ export const useSyncStore = create<SyncState>(() => ({
   hasFailed: false,
 }));
 
-export function markStale(resource: Resource): void {
+export function markStale(resource: SyncResource): void {
   useSyncStore.setState(({ staleResources }) => ({
     staleResources: [...new Set([...staleResources, resource])],
   }));

@@ -7,7 +7,7 @@ import {
 } from '@/lib/stores/queueStore';
 import { markRefused, useSyncStore } from '@/lib/stores/syncStore';
 
-import { ENTRY_KINDS } from './entryKinds';
+import { ENTRY_SENDERS } from './entrySenders';
 
 /** Returns the entries that are waiting to be sent, oldest first. */
 export function getPendingEntries(): QueueEntry[] {
@@ -21,7 +21,7 @@ export async function sendNextBatch(signal: AbortSignal): Promise<void> {
   if (!entries[0]) return;
   const { kind } = entries[0];
   const batch = entries.filter((entry) => entry.kind === kind);
-  await sendBatch(kind, batch.slice(0, ENTRY_KINDS[kind].maxBatchSize), signal);
+  await sendBatch(kind, batch.slice(0, ENTRY_SENDERS[kind].maxBatchSize), signal);
 }
 
 async function sendBatch<Kind extends EntryKind>(
@@ -31,10 +31,10 @@ async function sendBatch<Kind extends EntryKind>(
 ): Promise<void> {
   const payloads = batch.map((entry) => entry.payload);
   try {
-    settleBatch(batch, await ENTRY_KINDS[kind].send(payloads, signal));
+    recordBatchResult(batch, await ENTRY_SENDERS[kind].send(payloads, signal));
   } catch (error) {
     if (!isRefusal(error)) throw error;
-    if (batch.length === 1) return settleBatch(batch, payloads);
+    if (batch.length === 1) return recordBatchResult(batch, payloads);
 
     // Bisecting isolates the refused entry, so that it does not block the others.
     const middleIndex = Math.ceil(batch.length / 2);
@@ -43,7 +43,7 @@ async function sendBatch<Kind extends EntryKind>(
   }
 }
 
-function settleBatch(batch: QueueEntry[], refusedPayloads: QueueEntry['payload'][]): void {
+function recordBatchResult(batch: QueueEntry[], refusedPayloads: QueueEntry['payload'][]): void {
   const isRefused = (entry: QueueEntry) => refusedPayloads.includes(entry.payload);
   const acceptedIds = new Set(batch.filter((entry) => !isRefused(entry)).map(({ id }) => id));
   markRefused(batch.filter(isRefused).map(({ id }) => id));

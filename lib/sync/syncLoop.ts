@@ -6,13 +6,18 @@ import { useTokenStore } from '@/lib/stores/accountStore';
 import { receiveFavorites } from '@/lib/stores/favoritesStore';
 import { receivePreferences } from '@/lib/stores/preferencesStore';
 import { useQueueStore } from '@/lib/stores/queueStore';
-import { markStale, requestFullSync, type Resource, useSyncStore } from '@/lib/stores/syncStore';
+import {
+  markStale,
+  requestFullSync,
+  type SyncResource,
+  useSyncStore,
+} from '@/lib/stores/syncStore';
 import { getBackoffDelayMs } from '@/lib/utils/backoff';
 import { subscribeToForeground } from '@/lib/utils/foreground';
 
 import { getPendingEntries, sendNextBatch } from './sendQueue';
 
-async function fetchResource(resource: Resource, signal: AbortSignal): Promise<void> {
+async function fetchResource(resource: SyncResource, signal: AbortSignal): Promise<void> {
   try {
     if (resource === 'favorites') receiveFavorites(await listFavorites(signal));
     else receivePreferences(await getPreferences(signal));

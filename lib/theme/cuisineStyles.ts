@@ -2,7 +2,7 @@ import type { Place } from '@/lib/api/schema';
 
 import type { IconName } from './icons';
 
-/** Each cuisine's icon, and a colour dark enough to carry that icon in white. */
+/** Each cuisine's icon, and a colour that has 4.5:1 contrast with white. */
 export const CUISINE_STYLES: Record<Place['cuisine'], { color: string; icon: IconName }> = {
   italian: { color: '#15803D', icon: 'pizza' },
   japanese: { color: '#DC2626', icon: 'noodles' },

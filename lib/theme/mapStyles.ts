@@ -34,7 +34,7 @@ function createGoogleStyle({ land, road, park, water, label }: typeof light): Ma
     { elementType: 'geometry', stylers: [{ color: land }] },
     { elementType: 'labels.text.fill', stylers: [{ color: label }] },
     { elementType: 'labels.text.stroke', stylers: [{ color: land }] },
-    // Google's own restaurant pins would pass for matches.
+    // Google's own restaurant pins could be mistaken for matches.
     { featureType: 'poi.business', stylers: [{ visibility: 'off' }] },
     { featureType: 'poi', elementType: 'labels.icon', stylers: [{ visibility: 'off' }] },
     { featureType: 'poi.park', elementType: 'geometry', stylers: [{ color: park }] },
@@ -46,7 +46,7 @@ function createGoogleStyle({ land, road, park, water, label }: typeof light): Ma
 
 export const GOOGLE_MAP_STYLES = { light: createGoogleStyle(light), dark: createGoogleStyle(dark) };
 
-/** Sets a control or a card off from the map beneath it. */
+/** The shadow of a control or a card that overlays the map. */
 export const FLOATING_STYLE = {
   boxShadow: '0 0 0 1px rgba(255, 255, 255, 0.08), 0 2px 10px rgba(15, 20, 25, 0.16)',
 };

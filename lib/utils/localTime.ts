@@ -1,7 +1,7 @@
 // Hermes rejects some valid time zones, so a place's local time comes from UTC offsets alone.
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
-export interface LocalTime {
+interface LocalTime {
   /** HH:MM. */
   time: string;
   /** 0 is Sunday. */

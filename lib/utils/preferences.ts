@@ -15,7 +15,7 @@ export const UNSET_PREFERENCES: Preferences = {
 };
 
 /** Returns the change that sets `diets` and leaves the settings alone. */
-export function stampDiets(current: Preferences, diets: Diet[], now: number): Preferences {
+export function createDietsChange(current: Preferences, diets: Diet[], now: number): Preferences {
   return {
     ...UNSET_PREFERENCES,
     diets,
@@ -24,7 +24,7 @@ export function stampDiets(current: Preferences, diets: Diet[], now: number): Pr
 }
 
 /** Returns the change that sets `settings` and leaves the diets alone. */
-export function stampSettings(
+export function createSettingsChange(
   current: Preferences,
   settings: Partial<Settings>,
   now: number,

@@ -16,9 +16,9 @@ function isOutdated(tag: DietTag, now: number): boolean {
   return tag.isMatch && (getConfirmationAgeDays(tag, now) ?? 0) > daysInYear;
 }
 
-export type TagNote = 'dedicated' | 'hasOptions' | 'mixed' | 'outdated';
+type TagNote = 'dedicated' | 'hasOptions' | 'mixed' | 'outdated';
 
-/** Returns what qualifies a tag. One that does not match promises nothing about the menu. */
+/** Returns the notes of `tag`. Only a matching tag has `dedicated` or `hasOptions`. */
 export function listTagNotes(tag: DietTag, now: number): TagNote[] {
   const notes: TagNote[] = [];
   if (tag.isMatch) notes.push(tag.isDedicated ? 'dedicated' : 'hasOptions');
@@ -31,20 +31,20 @@ function hasWarning(tag: DietTag, now: number): boolean {
   return (tag.rejectCount > 0 && tag.state !== 'verified') || isOutdated(tag, now);
 }
 
-/** Keeps `userDiets` and every warning in view, then the strongest other tags up to a minimum. */
-export function foldTags(tags: DietTag[], userDiets: Diet[], now: number) {
-  const pinnedTags = tags.filter((tag) => userDiets.includes(tag.diet) || hasWarning(tag, now));
+/** Keeps `userDiets` and every warning visible. Verified or dedicated tags fill up the minimum. */
+export function partitionTags(tags: DietTag[], userDiets: Diet[], now: number) {
+  const requiredTags = tags.filter((tag) => userDiets.includes(tag.diet) || hasWarning(tag, now));
   const otherTags = moveToFront(
-    tags.filter((tag) => !pinnedTags.includes(tag)),
+    tags.filter((tag) => !requiredTags.includes(tag)),
     (tag) => tag.state === 'verified' || tag.isDedicated,
   );
-  const sortedTags = [...pinnedTags, ...otherTags];
-  const minCount = Math.max(pinnedTags.length, MIN_VISIBLE_TAG_COUNT);
-  // Folding a single tag would save no space.
+  const sortedTags = [...requiredTags, ...otherTags];
+  const minCount = Math.max(requiredTags.length, MIN_VISIBLE_TAG_COUNT);
+  // Collapsing a single tag would save no space.
   const visibleCount = tags.length === minCount + 1 ? tags.length : minCount;
 
   return {
     visibleTags: sortedTags.slice(0, visibleCount),
-    foldedTags: sortedTags.slice(visibleCount),
+    collapsedTags: sortedTags.slice(visibleCount),
   };
 }

@@ -1,6 +1,6 @@
 import type { PlaceDetail, Route, SearchResult } from '@/lib/api/schema';
 
-/** The server enforces these. The app needs them for its wording and to lock cached content. */
+/** The server enforces these. The app needs them for its texts and to lock cached content. */
 export const TIER_LIMITS = {
   free: { radiusM: 3_000, resultCount: 20, photoCount: 2, reviewCount: 2 },
   premium: { radiusM: 10_000, resultCount: 60, photoCount: 10, reviewCount: 5 },

@@ -8,7 +8,7 @@ export function compareTimestamps(first: Timestamp, second: Timestamp): number {
   return Date.parse(first) - Date.parse(second);
 }
 
-/** Stamps an edit made at `now` later than the version it replaces, even if the clock is behind. */
+/** Returns `now`, or 1 ms after `replacedTimestamp` if that is later. */
 export function getNextTimestamp(now: number, replacedTimestamp: Timestamp = EPOCH): Timestamp {
   return new Date(Math.max(now, Date.parse(replacedTimestamp) + 1)).toISOString();
 }

@@ -14,9 +14,9 @@ import { DetailSkeleton, SectionsSkeleton } from '@/lib/components/detail/Detail
 import { DietSection } from '@/lib/components/detail/DietSection';
 import { HoursSection } from '@/lib/components/detail/HoursSection';
 import { LocationSection } from '@/lib/components/detail/LocationSection';
+import { PlaceFacts } from '@/lib/components/detail/PlaceFacts';
 import { PlaceHeading } from '@/lib/components/detail/PlaceHeading';
 import { SummarySection } from '@/lib/components/detail/SummarySection';
-import { VisitFacts } from '@/lib/components/detail/VisitFacts';
 import { MissingPlaceState } from '@/lib/components/place/MissingPlaceState';
 import { DailyLimitState } from '@/lib/components/premium/DailyLimitState';
 import { ReviewSection } from '@/lib/components/reviews/ReviewSection';
@@ -45,7 +45,7 @@ function PlaceDetailContent({ placeId }: { placeId: string }) {
       <DietMismatchBanner place={place} />
       <OfflineBanner hasDetail={detail !== undefined} />
       {status === 'error' && <PartialErrorBanner onRetry={retry} />}
-      {isOperational && <VisitFacts place={place} />}
+      {isOperational && <PlaceFacts place={place} />}
       <DietSection place={place} dinerPhotos={detail?.dinerPhotos ?? []} />
       {status === 'loading' && <SectionsSkeleton />}
       {detail && (

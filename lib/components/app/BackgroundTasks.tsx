@@ -5,7 +5,7 @@ import { useLocationUpdates } from '@/lib/hooks/useLocationUpdates';
 import { useSavedPlaceDownloads } from '@/lib/hooks/useSavedPlaceDownloads';
 import { useTieredCache } from '@/lib/hooks/useTieredCache';
 
-/** Runs the work that goes on behind every screen. Mounted once the persisted data is loaded. */
+/** Runs the tasks that belong to no screen. Mounted once the persisted data is loaded. */
 export function BackgroundTasks() {
   useLocationUpdates();
   useAccountSync();

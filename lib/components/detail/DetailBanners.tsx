@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Place } from '@/lib/api/schema';
-import { Banner, Button } from '@/lib/components/ui';
+import { Banner, BannerButton } from '@/lib/components/ui';
 import { useIsOnline } from '@/lib/hooks/useIsOnline';
 import { useUserDiets } from '@/lib/hooks/useUserDiets';
 import { formatDietList } from '@/lib/i18n/format';
@@ -57,15 +57,7 @@ export function PartialErrorBanner({ onRetry }: { onRetry: () => void }) {
     <Banner
       icon="cloud-alert"
       title={t('detail.partialErrorTitle')}
-      action={
-        <Button
-          variant="text"
-          size="medium"
-          className="-mx-2 max-w-[45%]"
-          label={t('common.retry')}
-          onPress={onRetry}
-        />
-      }
+      action={<BannerButton label={t('common.retry')} onPress={onRetry} />}
     />
   );
 }

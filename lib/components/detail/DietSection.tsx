@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { DinerPhoto, Place } from '@/lib/api/schema';
 import { DinerPhotoStrip } from '@/lib/components/dinerPhotos/DinerPhotoStrip';
-import { DiningCardButton } from '@/lib/components/diningCard/entryPoints';
+import { DiningCardButton } from '@/lib/components/diningCard/DiningCardButton';
 import { DietDisclaimer } from '@/lib/components/place/DietDisclaimer';
 import { NoteCard, Section } from '@/lib/components/ui';
 import { QueuedVisitNote } from '@/lib/components/visit/QueuedVisitNote';

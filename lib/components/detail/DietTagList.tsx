@@ -6,7 +6,7 @@ import type { Diet, DietTag } from '@/lib/api/schema';
 import { Icon, ListCard, Text, Touchable } from '@/lib/components/ui';
 import { useNow } from '@/lib/hooks/useNow';
 import { formatDietList } from '@/lib/i18n/format';
-import { foldTags } from '@/lib/utils/tagEvidence';
+import { partitionTags } from '@/lib/utils/tagEvidence';
 
 import { DietTagRow } from './DietTagRow';
 
@@ -19,14 +19,14 @@ export function DietTagList({ tags, userDiets }: DietTagListProps) {
   const { t } = useTranslation();
   const now = useNow();
   const [isExpanded, setIsExpanded] = useState(false);
-  const { visibleTags, foldedTags } = foldTags(tags, userDiets, now);
+  const { visibleTags, collapsedTags } = partitionTags(tags, userDiets, now);
 
   return (
     <ListCard>
-      {[...visibleTags, ...(isExpanded ? foldedTags : [])].map((tag) => (
+      {[...visibleTags, ...(isExpanded ? collapsedTags : [])].map((tag) => (
         <DietTagRow key={tag.diet} tag={tag} now={now} />
       ))}
-      {foldedTags.length > 0 && (
+      {collapsedTags.length > 0 && (
         <Touchable
           aria-expanded={isExpanded}
           className="min-h-11 flex-row items-center gap-3 px-3.5 py-2.5"
@@ -36,11 +36,11 @@ export function DietTagList({ tags, userDiets }: DietTagListProps) {
             <Text variant="smallStrong" color="accent">
               {isExpanded
                 ? t('detail.diets.collapse')
-                : t('detail.diets.expand', { count: foldedTags.length })}
+                : t('detail.diets.expand', { count: collapsedTags.length })}
             </Text>
             {!isExpanded && (
               <Text variant="caption" color="muted">
-                {formatDietList(foldedTags.map(({ diet }) => diet))}
+                {formatDietList(collapsedTags.map(({ diet }) => diet))}
               </Text>
             )}
           </View>

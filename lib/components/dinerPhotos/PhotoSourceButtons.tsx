@@ -2,8 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BannerButton } from '@/lib/components/explore/BannerButton';
-import { Banner, Icon, Spinner, Text, Touchable } from '@/lib/components/ui';
+import { Banner, BannerButton, Icon, Spinner, Text, Touchable } from '@/lib/components/ui';
 import type { PhotoSource, PickedPhoto } from '@/lib/services/photoPicker';
 import { useServices } from '@/lib/services/services';
 

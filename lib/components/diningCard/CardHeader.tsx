@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Diet, Language } from '@/lib/api/schema';
-import { Icon } from '@/lib/components/ui';
-import { GradientFill } from '@/lib/components/ui/GradientFill';
+import { GradientFill, Icon } from '@/lib/components/ui';
 import { getLanguage } from '@/lib/i18n';
 import { DIET_ICONS } from '@/lib/theme/icons';
 import { listCardDiets } from '@/lib/utils/diningCard';

@@ -13,7 +13,7 @@ import {
 } from '@/lib/components/ui';
 import type { RouteState } from '@/lib/hooks/useRoute';
 import { formatDistance } from '@/lib/i18n/format';
-import { usePreferencesStore } from '@/lib/stores/preferencesStore';
+import { useUnits } from '@/lib/stores/preferencesStore';
 
 import { RouteDetails } from './RouteDetails';
 
@@ -25,7 +25,7 @@ interface RouteContentProps {
 
 export function RouteContent({ place, mode, state }: RouteContentProps) {
   const { t } = useTranslation();
-  const units = usePreferencesStore((preferences) => preferences.units);
+  const units = useUnits();
 
   switch (state.status) {
     case 'ready':

@@ -1,17 +1,17 @@
 import { View } from 'react-native';
 
 import type { Place, Route } from '@/lib/api/schema';
-import { OPEN_STATUS_COLORS } from '@/lib/components/place/OpenStatusText';
+import { OPEN_STATUS_COLORS } from '@/lib/components/place/openStatusColors';
 import { Text } from '@/lib/components/ui';
 import { useNow } from '@/lib/hooks/useNow';
 import { formatDistance, formatDuration, joinFacts } from '@/lib/i18n/format';
 import { formatArrivalStatus, formatArrivalTime } from '@/lib/i18n/formatArrival';
-import { usePreferencesStore } from '@/lib/stores/preferencesStore';
+import { useUnits } from '@/lib/stores/preferencesStore';
 import { getOpenStatus } from '@/lib/utils/openStatus';
 import { getArrivalInstant } from '@/lib/utils/route';
 
 export function RouteSummary({ place, route }: { place: Place; route: Route }) {
-  const units = usePreferencesStore((state) => state.units);
+  const units = useUnits();
   const now = useNow();
   const arrival = getArrivalInstant(route, now);
   const status = getOpenStatus(place, arrival);

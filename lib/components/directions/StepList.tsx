@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import type { Place, RouteStep } from '@/lib/api/schema';
 import { ListCard } from '@/lib/components/ui';
 import { formatDistance } from '@/lib/i18n/format';
-import { usePreferencesStore } from '@/lib/stores/preferencesStore';
+import { useUnits } from '@/lib/stores/preferencesStore';
 import { getManeuverIcon } from '@/lib/theme/maneuverIcons';
 
 import { StepRow } from './StepRow';
 
 export function StepList({ place, steps }: { place: Place; steps: RouteStep[] }) {
   const { t } = useTranslation();
-  const units = usePreferencesStore((state) => state.units);
+  const units = useUnits();
 
   return (
     <ListCard>

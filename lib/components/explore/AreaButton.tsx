@@ -1,16 +1,11 @@
 import { router } from 'expo-router';
-import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/lib/components/ui';
 import type { SearchArea } from '@/lib/stores/exploreStore';
 
-export function getAreaName(area: SearchArea, t: TFunction): string {
-  if (area.kind === 'city') return area.name;
-  if (area.kind === 'match') return area.locality || t('explore.area.mapName');
-  return t(`explore.area.${area.kind}Name`);
-}
+import { getAreaName } from './areaName';
 
 interface AreaButtonProps {
   area: SearchArea;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { dietValues } from '@/lib/api/schema';
 import { setActiveDiets, useActiveDiets } from '@/lib/stores/exploreStore';
-import { usePreferencesStore } from '@/lib/stores/preferencesStore';
+import { useSavedDiets } from '@/lib/stores/preferencesStore';
 import { DIET_ICONS } from '@/lib/theme/icons';
 import { moveToFront } from '@/lib/utils/arrays';
 import { toggleDiet } from '@/lib/utils/diets';
@@ -12,7 +12,7 @@ import { PinnedChipRow } from './PinnedChipRow';
 /** A saved diet that is switched off stays beside the active ones. */
 export function DietChips({ disabled }: { disabled: boolean }) {
   const { t } = useTranslation();
-  const savedDiets = usePreferencesStore((state) => state.diets);
+  const savedDiets = useSavedDiets();
   const activeDiets = useActiveDiets();
 
   return (

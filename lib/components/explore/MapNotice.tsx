@@ -2,16 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { WiderRadiusButton } from '@/lib/components/premium/searchUpsells';
-import { Banner, Card, ChipRow, Text } from '@/lib/components/ui';
+import { Banner, BannerButton, Card, ChipRow, Text } from '@/lib/components/ui';
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import type { PlaceSearch } from '@/lib/hooks/usePlaceSearch';
 import type { CompletedSearch } from '@/lib/queries/searchQuery';
 import { FLOATING_STYLE } from '@/lib/theme/mapStyles';
 
-import { BannerButton } from './BannerButton';
-import { NearestMatchButton, useNearestMatchMessage } from './NearestMatchButton';
+import { NearestMatchButton } from './NearestMatchButton';
 import { RemoveFilterChips } from './RemoveFilterChips';
 import { BANNER_MARGIN_CLASSES } from './SearchBanner';
+import { useNearestMatchMessage } from './useNearestMatchMessage';
 
 /** Says why the map has no pins, and leaves the map usable. */
 export function MapNotice({ state, refresh }: Pick<PlaceSearch, 'state' | 'refresh'>) {

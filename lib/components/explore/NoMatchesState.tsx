@@ -6,14 +6,15 @@ import { WiderRadiusButton } from '@/lib/components/premium/searchUpsells';
 import { Button, EmptyState } from '@/lib/components/ui';
 import { formatDistance } from '@/lib/i18n/format';
 import type { CompletedSearch } from '@/lib/queries/searchQuery';
-import { usePreferencesStore } from '@/lib/stores/preferencesStore';
+import { useUnits } from '@/lib/stores/preferencesStore';
 
-import { NearestMatchButton, useNearestMatchMessage } from './NearestMatchButton';
+import { NearestMatchButton } from './NearestMatchButton';
 import { RemoveFilterChips } from './RemoveFilterChips';
+import { useNearestMatchMessage } from './useNearestMatchMessage';
 
 export function NoMatchesState({ search }: { search: CompletedSearch }) {
   const { t } = useTranslation();
-  const units = usePreferencesStore((state) => state.units);
+  const units = useUnits();
   const { filter, radiusM, nearestMatch } = search;
   const nearestMatchMessage = useNearestMatchMessage(nearestMatch);
 

@@ -11,7 +11,7 @@ export type ChipProps = ComponentProps<typeof Chip>;
 
 const renderChip = (chip: ChipProps) => <Chip key={chip.label} {...chip} />;
 
-/** Selected chips come first and wrap, so that none is ever out of sight. Only the others scroll. */
+/** Selected chips come first and wrap, so that all of them stay visible. Only the others scroll. */
 export function PinnedChipRow({ chips }: { chips: ChipProps[] }) {
   const selectedChips = chips.filter((chip) => chip.isSelected);
   const otherChips = chips.filter((chip) => !chip.isSelected);

@@ -13,7 +13,7 @@ import { formatDistance } from '@/lib/i18n/format';
 import { useServices } from '@/lib/services/services';
 import { restoreNamedArea, selectMapArea, useExploreStore } from '@/lib/stores/exploreStore';
 import { refreshLocation } from '@/lib/stores/locationStore';
-import { usePreferencesStore } from '@/lib/stores/preferencesStore';
+import { useUnits } from '@/lib/stores/preferencesStore';
 
 import { MapNotice } from './MapNotice';
 
@@ -78,7 +78,7 @@ export function ResultMap({ state, center, refresh, banners }: ResultMapProps) {
 /** Counts the results and brings them into view: a new filter's may all be outside it. */
 function SummaryButton({ search, onPress }: { search: SearchResult; onPress: () => void }) {
   const { t } = useTranslation();
-  const units = usePreferencesStore((state) => state.units);
+  const units = useUnits();
   const values = { count: search.places.length, radius: formatDistance(search.radiusM, units) };
   const summary = t('explore.map.summary', values);
   useAnnouncement(summary);

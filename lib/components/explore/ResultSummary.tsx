@@ -6,14 +6,14 @@ import { Text } from '@/lib/components/ui';
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { formatDistance } from '@/lib/i18n/format';
 import type { CompletedSearch } from '@/lib/queries/searchQuery';
-import { usePreferencesStore } from '@/lib/stores/preferencesStore';
+import { useUnits } from '@/lib/stores/preferencesStore';
 
 /** The flags whose one-word label needs an explanation. */
 const EXPLAINED_FLAGS = ['verifiedOnly', 'dedicatedOnly'] as const;
 
 export function ResultSummary({ search }: { search: CompletedSearch }) {
   const { t } = useTranslation();
-  const units = usePreferencesStore((state) => state.units);
+  const units = useUnits();
   const summary = t('explore.summary', {
     count: search.places.length,
     radius: formatDistance(search.radiusM, units),

@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/lib/components/ui';
+import { Banner, BannerButton } from '@/lib/components/ui';
 import { useIsOnline } from '@/lib/hooks/useIsOnline';
 import { useNow } from '@/lib/hooks/useNow';
 import type { PlaceSearch } from '@/lib/hooks/usePlaceSearch';
 import { formatAge, formatDietList, joinFacts } from '@/lib/i18n/format';
 import { listActiveFlags } from '@/lib/utils/searchFilter';
 
-import { getAreaName } from './AreaButton';
-import { BannerButton } from './BannerButton';
+import { getAreaName } from './areaName';
 
 export const BANNER_MARGIN_CLASSES = 'mx-gutter my-1';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PlaceCardSkeleton } from '@/lib/components/place/PlaceCard';
+import { PlaceCardSkeleton } from '@/lib/components/place/PlaceCardSkeleton';
 import { OfflineState, RequestErrorState, Skeleton, SkeletonBlock } from '@/lib/components/ui';
 import type { PlaceSearch } from '@/lib/hooks/usePlaceSearch';
 

@@ -35,8 +35,8 @@ const renderItem: ListRenderItem<ListItem> = ({ item }) =>
 export function FavoriteList({ favorites }: { favorites: Favorite[] }) {
   const items = useMemo(() => buildListItems(favorites), [favorites]);
   const [visibleIds, setVisibleIds] = useState<string[]>([]);
-  const settledIds = useDebouncedValue(visibleIds, REFRESH_DELAY_MS);
-  useQuery({ ...getStalePlacesQuery(settledIds), enabled: useIsFocused() });
+  const debouncedIds = useDebouncedValue(visibleIds, REFRESH_DELAY_MS);
+  useQuery({ ...getStalePlacesQuery(debouncedIds), enabled: useIsFocused() });
 
   const handleViewableItems = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken<ListItem>[] }) =>

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button } from '@/lib/components/ui';
+import { Banner, BannerButton } from '@/lib/components/ui';
 import { useSyncStatus } from '@/lib/hooks/useSyncStatus';
 import { requestFullSync } from '@/lib/stores/syncStore';
 import { MAX_FAVORITE_COUNT } from '@/lib/utils/favoriteVersions';
@@ -30,11 +30,8 @@ export function SyncBanner({ favoriteCount }: { favoriteCount: number }) {
       title={t(`account.problem.${status}`)}
       message={t('account.problem.message')}
       action={
-        <Button
-          variant="text"
-          size="medium"
+        <BannerButton
           label={status === 'expired' ? t('account.signIn') : t('common.retry')}
-          className="-mx-2 max-w-[45%]"
           onPress={status === 'expired' ? () => router.navigate('/profile') : requestFullSync}
         />
       }

@@ -18,21 +18,21 @@ import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { useIsOnline } from '@/lib/hooks/useIsOnline';
 import { getNameSearchQuery } from '@/lib/queries/nameSearchQuery';
 
-import { DietVerdict } from './DietVerdict';
+import { DietMatchStatus } from './DietMatchStatus';
 
 interface NameResultsProps {
   query: string;
   center: Coordinates;
   /** False while the user is still typing. */
-  isSettled: boolean;
+  isDebounced: boolean;
 }
 
-export function NameResults({ query, center, isSettled }: NameResultsProps) {
+export function NameResults({ query, center, isDebounced }: NameResultsProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { data, isError, isPlaceholderData, refetch } = useQuery({
     ...getNameSearchQuery(query, center),
-    enabled: isSettled,
+    enabled: isDebounced,
     // Keeps the list steady between keystrokes. An empty one would read as the new text's result.
     placeholderData: (previous) => (previous?.places.length ? previous : undefined),
   });
@@ -79,7 +79,7 @@ function NameResultList({ places, isStale }: NameSearchResult) {
         <CompactPlaceCard
           key={place.placeId}
           place={place}
-          footer={<DietVerdict place={place} />}
+          footer={<DietMatchStatus place={place} />}
         />
       ))}
       <GoogleAttribution className="self-end" />

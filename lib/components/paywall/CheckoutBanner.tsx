@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/lib/components/ui';
-import type { Tone } from '@/lib/components/ui/tones';
+import { Banner, type Tone } from '@/lib/components/ui';
 import type { CheckoutNotice } from '@/lib/hooks/useCheckout';
 import type { IconName } from '@/lib/theme/icons';
 

@@ -5,14 +5,14 @@ import { View, type ViewProps } from 'react-native';
 
 import { Card, Icon, Text } from '@/lib/components/ui';
 import { formatDistance } from '@/lib/i18n/format';
-import { usePreferencesStore } from '@/lib/stores/preferencesStore';
+import { useUnits } from '@/lib/stores/preferencesStore';
 import { MAX_DAILY_DETAIL_OPENS, TIER_LIMITS } from '@/lib/utils/tiers';
 
 import { useIsLargeText } from './useIsLargeText';
 
 export function ComparisonTable() {
   const { t } = useTranslation();
-  const units = usePreferencesStore((state) => state.units);
+  const units = useUnits();
   const { free, premium } = TIER_LIMITS;
   const formatExact = (value: number) => t('paywall.table.exact', { value });
   const formatMaximum = (value: number) => t('paywall.table.maximum', { value });

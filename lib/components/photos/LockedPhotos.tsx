@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, Text } from '@/lib/components/ui';
-import { GradientFill } from '@/lib/components/ui/GradientFill';
+import { GradientFill, Icon, Text } from '@/lib/components/ui';
 
 /** The page after the last free photo. The server sends only the count of the others. */
 export function LockedPhotos({ count }: { count: number }) {

@@ -6,7 +6,7 @@ import type { NearbyPlace, Place } from '@/lib/api/schema';
 import { HeartButton } from '@/lib/components/favorites/HeartButton';
 import { Text } from '@/lib/components/ui';
 import { formatDistance, joinFacts } from '@/lib/i18n/format';
-import { usePreferencesStore } from '@/lib/stores/preferencesStore';
+import { useUnits } from '@/lib/stores/preferencesStore';
 
 import { DietBadges } from './DietBadges';
 import { GoogleRating } from './GoogleRating';
@@ -33,7 +33,7 @@ export const CompactPlaceCard = memo(function CompactPlaceCard({
   ...rowProps
 }: CompactPlaceCardProps) {
   const { t } = useTranslation();
-  const units = usePreferencesStore((state) => state.units);
+  const units = useUnits();
   const location = 'distanceM' in place ? formatDistance(place.distanceM, units) : place.locality;
 
   return (

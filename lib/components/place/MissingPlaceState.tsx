@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import {
-  BackButton,
   Button,
   EmptyState,
+  NavigationBar,
   OfflineState,
   RequestErrorState,
   Screen,
@@ -18,9 +17,7 @@ export function MissingPlaceState({ status, retry }: PlaceDetailState) {
 
   return (
     <Screen>
-      <View className="h-14 justify-center px-3.5">
-        <BackButton />
-      </View>
+      <NavigationBar />
       {status === 'offline' && <OfflineState message={t('detail.missing.offlineMessage')} />}
       {status === 'error' && (
         <RequestErrorState title={t('detail.missing.errorTitle')} onRetry={retry} />

@@ -1,19 +1,11 @@
-import { Text, type TextColor } from '@/lib/components/ui';
+import { Text } from '@/lib/components/ui';
 import { useNow } from '@/lib/hooks/useNow';
 import { formatOpenStatus } from '@/lib/i18n/formatOpenStatus';
-import { getOpenStatus, type OpeningHours, type OpenStatus } from '@/lib/utils/openStatus';
+import { getOpenStatus, type OpeningHours } from '@/lib/utils/openStatus';
 
-export const OPEN_STATUS_COLORS: Record<OpenStatus['kind'], TextColor> = {
-  unknown: 'muted',
-  alwaysOpen: 'success',
-  open: 'success',
-  closingSoon: 'warning',
-  closed: 'danger',
-  closedTemporarily: 'danger',
-  closedPermanently: 'danger',
-};
+import { OPEN_STATUS_COLORS } from './openStatusColors';
 
-/** Follows the clock, so a cached place stays right. Can be nested in other text. */
+/** Re-renders each minute, so a cached place stays correct. Can be nested in other text. */
 export function OpenStatusText({ hours }: { hours: OpeningHours }) {
   const now = useNow();
   const status = getOpenStatus(hours, now);

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import type { NearbyPlace } from '@/lib/api/schema';
 import { HeartButton } from '@/lib/components/favorites/HeartButton';
-import { Card, SkeletonBlock, Text } from '@/lib/components/ui';
+import { Text } from '@/lib/components/ui';
 import { FACT_SEPARATOR, formatDistance } from '@/lib/i18n/format';
-import { usePreferencesStore } from '@/lib/stores/preferencesStore';
+import { useUnits } from '@/lib/stores/preferencesStore';
 
 import { DietBadges } from './DietBadges';
 import { GoogleRating } from './GoogleRating';
@@ -16,7 +16,7 @@ import { PlacePhoto } from './PlacePhoto';
 
 export const PlaceCard = memo(function PlaceCard({ place }: { place: NearbyPlace }) {
   const { t } = useTranslation();
-  const units = usePreferencesStore((state) => state.units);
+  const units = useUnits();
 
   return (
     <PlaceCardFrame
@@ -48,19 +48,3 @@ export const PlaceCard = memo(function PlaceCard({ place }: { place: NearbyPlace
     </PlaceCardFrame>
   );
 });
-
-export function PlaceCardSkeleton() {
-  return (
-    <Card>
-      <SkeletonBlock className="aspect-[49/20] w-full" />
-      <View className="gap-2.5 p-3.5">
-        <SkeletonBlock className="h-5 w-1/2 rounded-md" />
-        <SkeletonBlock className="h-3.5 w-3/4 rounded-md" />
-        <View className="flex-row gap-1.5">
-          <SkeletonBlock className="h-6 w-20 rounded-lg" />
-          <SkeletonBlock className="h-6 w-24 rounded-lg" />
-        </View>
-      </View>
-    </Card>
-  );
-}

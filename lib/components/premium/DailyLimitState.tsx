@@ -4,7 +4,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BackButton, Badge, Button, EmptyState, Screen } from '@/lib/components/ui';
+import { Badge, Button, EmptyState, NavigationBar, Screen } from '@/lib/components/ui';
 import { useNow } from '@/lib/hooks/useNow';
 import { formatDuration } from '@/lib/i18n/format';
 import { goBack, openPaywall } from '@/lib/utils/navigation';
@@ -18,9 +18,7 @@ export function DailyLimitState() {
 
   return (
     <Screen>
-      <View className="h-14 justify-center px-3.5">
-        <BackButton />
-      </View>
+      <NavigationBar />
       <EmptyState
         icon="weather-night"
         title={t('premium.dailyLimit.title', { placeCount: MAX_DAILY_DETAIL_OPENS })}

@@ -4,14 +4,14 @@ import { View } from 'react-native';
 import type { SearchResult } from '@/lib/api/schema';
 import { Button } from '@/lib/components/ui';
 import { formatDistance } from '@/lib/i18n/format';
-import { usePreferencesStore } from '@/lib/stores/preferencesStore';
+import { useUnits } from '@/lib/stores/preferencesStore';
 import { openPaywall } from '@/lib/utils/navigation';
 import { canWidenSearch, TIER_LIMITS } from '@/lib/utils/tiers';
 
 import { PaywallRow } from './PaywallRow';
 
 function usePremiumRadius(): string {
-  const units = usePreferencesStore((state) => state.units);
+  const units = useUnits();
   return formatDistance(TIER_LIMITS.premium.radiusM, units);
 }
 
@@ -20,7 +20,7 @@ interface WiderRadiusButtonProps {
   className?: string;
 }
 
-/** Offers Premium's radius after a free search that found nothing. A nearest match outranks it. */
+/** Offers Premium's radius after a free search that found nothing. `nearestMatch` takes priority. */
 export function WiderRadiusButton({ search, className }: WiderRadiusButtonProps) {
   const { t } = useTranslation();
   const radius = usePremiumRadius();

@@ -5,7 +5,7 @@ import { BackButton } from './BackButton';
 import { Text } from './Text';
 
 interface NavigationBarProps {
-  title: string;
+  title?: string;
   action?: ReactNode;
 }
 
@@ -13,9 +13,11 @@ export function NavigationBar({ title, action }: NavigationBarProps) {
   return (
     <View className="min-h-14 flex-row items-center px-2">
       <BackButton />
-      <Text role="heading" variant="subheading" numberOfLines={2} className="flex-1 text-center">
-        {title}
-      </Text>
+      {title ? (
+        <Text role="heading" variant="subheading" numberOfLines={2} className="flex-1 text-center">
+          {title}
+        </Text>
+      ) : null}
       <View className="min-w-11">{action}</View>
     </View>
   );

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import type { Place } from '@/lib/api/schema';
-import { OPEN_STATUS_COLORS } from '@/lib/components/place/OpenStatusText';
+import { OPEN_STATUS_COLORS } from '@/lib/components/place/openStatusColors';
 import { Card } from '@/lib/components/ui';
 import { useNow } from '@/lib/hooks/useNow';
 import { formatOpenStatus } from '@/lib/i18n/formatOpenStatus';
@@ -11,7 +11,7 @@ import { Fact } from './Fact';
 import { TravelTimes } from './TravelTimes';
 
 /** Whether the place is open, and how long it takes to get there. */
-export function VisitFacts({ place }: { place: Place }) {
+export function PlaceFacts({ place }: { place: Place }) {
   const now = useNow();
   const status = getOpenStatus(place, now);
   const { label, caption } = formatOpenStatus(status, now);

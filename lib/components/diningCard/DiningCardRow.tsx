@@ -1,20 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Icon, IconTile, ListRow } from '@/lib/components/ui';
-
-export function DiningCardButton({ countryCode }: { countryCode: string }) {
-  const { t } = useTranslation();
-
-  return (
-    <Button
-      variant="text"
-      size="medium"
-      label={t('diningCard.open')}
-      onPress={() => router.navigate({ pathname: '/dining-card', params: { countryCode } })}
-    />
-  );
-}
+import { Icon, IconTile, ListRow } from '@/lib/components/ui';
 
 export function DiningCardRow() {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { putPreferences } from '@/lib/api/preferences';
 import type { Favorite, FavoriteTombstone, Preferences } from '@/lib/api/schema';
 import { receiveFavorites } from '@/lib/stores/favoritesStore';
 import { receivePreferences } from '@/lib/stores/preferencesStore';
-import type { EntryKind, Payloads } from '@/lib/stores/queueStore';
+import type { EntryKind, EntryPayloads } from '@/lib/stores/queueStore';
 import { clearRefusals } from '@/lib/stores/syncStore';
 import { findExcessFavorites } from '@/lib/utils/favoriteVersions';
 
@@ -19,7 +19,7 @@ interface EntrySender<Payload> {
   send(payloads: Payload[], signal: AbortSignal): Promise<Payload[]>;
 }
 
-export const ENTRY_KINDS: { [Kind in EntryKind]: EntrySender<Payloads[Kind]> } = {
+export const ENTRY_SENDERS: { [Kind in EntryKind]: EntrySender<EntryPayloads[Kind]> } = {
   favorite: { maxBatchSize: 500, send: sendFavorites },
   favoriteRemoval: { maxBatchSize: 1, send: sendFavoriteRemovals },
   preferences: { maxBatchSize: 1, send: sendPreferences },
@@ -36,8 +36,8 @@ async function sendFavorites(favorites: Favorite[], signal: AbortSignal): Promis
 
   // The server stored nothing of the batch, so the part that fits is sent again.
   const excess = findExcessFavorites(favorites, (await listFavorites(signal)).favorites);
-  const fitting = favorites.filter((favorite) => !excess.includes(favorite));
-  if (fitting.length > 0) receiveFavorites(await putFavorites(fitting, signal));
+  const storableFavorites = favorites.filter((favorite) => !excess.includes(favorite));
+  if (storableFavorites.length > 0) receiveFavorites(await putFavorites(storableFavorites, signal));
   return excess;
 }
 

@@ -3,15 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import type { Favorite } from '@/lib/api/schema';
-import { TripLabelField } from '@/lib/components/trips/TripLabelField';
 import { Button, Chip, Dialog } from '@/lib/components/ui';
 import { useDiscardGuard } from '@/lib/hooks/useDiscardGuard';
 import { useTrips } from '@/lib/hooks/useTrips';
 import { setTripLabel } from '@/lib/stores/favoritesStore';
 import { findTrip, getTripKey, parseTripLabel } from '@/lib/utils/trips';
 
+import { TripLabelField } from './TripLabelField';
+
 /** Moves `favorite` to an existing trip, to a new one, or out of its trip. */
-export function TripForm({ favorite }: { favorite: Favorite }) {
+export function ChooseTripForm({ favorite }: { favorite: Favorite }) {
   const { t } = useTranslation();
   const trips = useTrips();
   const labels = trips.map((trip) => trip.label);
