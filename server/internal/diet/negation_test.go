@@ -73,6 +73,7 @@ func TestPastFutureOrUncertainStatementGivesNoSignal(t *testing.T) {
 		"Bar in a former kosher bakery.",
 		"Vegan cafe turned steakhouse.",
 		"Kosher deli until 2019.",
+		"Kosher deli until late 2019.",
 		"Once served halal food.",
 		"Gave up serving kosher meat.",
 		"Phased out gluten-free pizza.",

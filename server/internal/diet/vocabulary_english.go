@@ -98,6 +98,6 @@ var english = vocabulary{
 		roleUnknown: `no-frills, no-fuss, no-nonsense, no 1, not only, not just, nothing but, non-stop,
 			non-profit, not-for-profit, non-smoking, zero-waste, un-kosher, un-halal, un-vegan,
 			free delivery, free parking, free wifi, free wi-fi, dairy free house, open until, and veg,
-			& veg, 'n' veg, two veg, 2 veg, las vegan(s), st., until late, until midnight`,
+			& veg, 'n' veg, two veg, 2 veg, las vegan(s), st., until midnight`,
 	},
 }
