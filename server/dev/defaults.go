@@ -21,8 +21,8 @@ func applyDefaults(environment map[string]string) {
 	} {
 		environment[variable] = cmp.Or(environment[variable], value)
 	}
-	// Calls to the stand-in are free. With a key they are billed, so the production default applies.
-	if environment["GOOGLE_MAPS_API_KEY"] == "" {
+	// Only Google's own hosts bill calls, so only they keep the production default.
+	if environment["GOOGLE_MAPS_API_KEY"] == "" || environment["GOOGLE_MAPS_BASE_URL"] != "" {
 		environment["PROVIDER_DAILY_BUDGET"] = cmp.Or(environment["PROVIDER_DAILY_BUDGET"], "1000000")
 	}
 }

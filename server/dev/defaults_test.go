@@ -24,3 +24,11 @@ func TestRealProviderKeyKeepsTheProductionBudget(t *testing.T) {
 
 	assert.NotContains(t, environment, "PROVIDER_DAILY_BUDGET")
 }
+
+func TestProviderAtAnotherAddressGetsTheDevelopmentBudget(t *testing.T) {
+	environment := map[string]string{"GOOGLE_MAPS_API_KEY": "key", "GOOGLE_MAPS_BASE_URL": "http://localhost:9000"}
+
+	applyDefaults(environment)
+
+	assert.Equal(t, "1000000", environment["PROVIDER_DAILY_BUDGET"])
+}
