@@ -14,6 +14,7 @@ import (
 
 	"github.com/alicebob/miniredis/v2"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/crypto/bcrypt"
 
 	"sumac/dev/fakegoogle"
 	"sumac/dev/fakeidentity"
@@ -115,6 +116,8 @@ func (s *Server) StartInstanceWith(tb testing.TB, overrides map[string]string) *
 		Now:               s.Clock.Now,
 		IdentityEndpoints: s.Identity.Endpoints,
 		ReceiptVerifier:   s.receiptVerifier,
+		PasswordHashCost:  bcrypt.MinCost,
+		JobPollInterval:   20 * time.Millisecond,
 	})
 	require.NoError(tb, err)
 	tb.Cleanup(func() {

@@ -32,6 +32,10 @@ type Options struct {
 	Now               func() time.Time
 	IdentityEndpoints identity.Endpoints
 	ReceiptVerifier   billing.Verifier
+	// PasswordHashCost is bcrypt's cost for moderators' passwords. Zero means bcrypt.DefaultCost.
+	PasswordHashCost int
+	// JobPollInterval is how often an idle worker checks its queue. Zero means 250 ms.
+	JobPollInterval time.Duration
 }
 
 // App is the wired server.

@@ -1,31 +1,22 @@
 package app
 
 import (
-	"context"
-
 	"gorm.io/gorm"
 
 	"sumac/internal/config"
 	"sumac/internal/dinerphoto"
 	"sumac/internal/httpapi"
 	"sumac/internal/job"
-	"sumac/internal/maintenance"
 	"sumac/internal/moderation"
 	"sumac/internal/moderator"
-	"sumac/internal/notification"
 	"sumac/internal/objectstore"
 	"sumac/internal/report"
 	"sumac/internal/web"
 )
 
-// StartWorker runs jobs and their schedules in the background, until Close.
-func (a *App) StartWorker(ctx context.Context) error {
-	return a.worker.Start(ctx)
-}
-
 // wireModeration adds the job queue, diners' photos, reports and the moderation page to dependencies.
-func (a *App) wireModeration(settings config.Config, db *gorm.DB, dependencies *httpapi.Dependencies) {
-	now := dependencies.Now
+func (a *App) wireModeration(settings config.Config, options Options, db *gorm.DB, dependencies *httpapi.Dependencies) {
+	now := options.Now
 	jobs := job.NewQueue(a.redis, settings.JobQueue, a.logger)
 	bucket := objectstore.NewBucket(objectstore.Config{
 		Endpoint:        settings.S3Endpoint,
@@ -34,7 +25,7 @@ func (a *App) wireModeration(settings config.Config, db *gorm.DB, dependencies *
 		AccessKeyID:     settings.S3AccessKeyID,
 		SecretAccessKey: settings.S3SecretAccessKey,
 	})
-	a.Moderators = moderator.NewStore(db, now)
+	a.Moderators = moderator.NewStore(db, options.PasswordHashCost, now)
 
 	dependencies.Jobs = jobs
 	dependencies.DinerPhotos = dinerphoto.NewService(db, bucket, jobs, now)
@@ -45,33 +36,4 @@ func (a *App) wireModeration(settings config.Config, db *gorm.DB, dependencies *
 		Moderation:  moderation.NewService(db, jobs, now),
 		DinerPhotos: dependencies.DinerPhotos,
 	}
-}
-
-// wireWorker defines every job, on the services that the router uses.
-func (a *App) wireWorker(settings config.Config, db *gorm.DB, dependencies httpapi.Dependencies) error {
-	mailer, err := notification.NewMailer(settings)
-	if err != nil {
-		return err
-	}
-	outbox := notification.NewOutbox(db, mailer, settings.PublicURL+web.ModerationPath)
-	scheduled := &maintenance.Service{
-		DB:             db,
-		Now:            dependencies.Now,
-		PlaceRetention: settings.PlaceRetention,
-		Jobs:           dependencies.Jobs,
-		Accounts:       dependencies.Accounts,
-		DinerPhotos:    dependencies.DinerPhotos,
-		Moderators:     a.Moderators,
-		Places:         dependencies.Places,
-		Reports:        dependencies.Reports,
-	}
-	a.worker = job.NewWorker(dependencies.Jobs, []job.Definition{
-		{Type: job.ProcessPhoto, Handler: dependencies.DinerPhotos.ProcessPhoto},
-		{Type: job.DeleteObjects, Handler: job.IgnorePayload(dependencies.DinerPhotos.DeleteDueObjects)},
-		{Type: job.SendNotifications, Handler: job.IgnorePayload(outbox.SendPending)},
-		{Type: job.Sweep, Handler: job.IgnorePayload(scheduled.EnqueueMissedJobs), CronSpec: "*/5 * * * *"},
-		{Type: job.RefreshPlaces, Handler: job.IgnorePayload(scheduled.RefreshTaggedPlaces), CronSpec: "10 * * * *"},
-		{Type: job.Purge, Handler: job.IgnorePayload(scheduled.PurgeExpiredData), CronSpec: "40 * * * *"},
-	}, dependencies.Now)
-	return nil
 }

@@ -66,8 +66,8 @@ func (a *App) wireServices(settings config.Config, options Options) error {
 		Site:          &web.Site{Settings: settings, Now: options.Now, Places: places, PhotoSigner: photoSigner},
 		Sockets:       a.sockets,
 	}
-	a.wireModeration(settings, db, &dependencies)
-	if err := a.wireWorker(settings, db, dependencies); err != nil {
+	a.wireModeration(settings, options, db, &dependencies)
+	if err := a.wireWorker(settings, options, db, dependencies); err != nil {
 		return err
 	}
 	a.Router, err = httpapi.NewRouter(settings, dependencies)

@@ -3,6 +3,7 @@ package httpapi
 import (
 	"fmt"
 	"strings"
+	"sync"
 
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/gin-gonic/gin"
@@ -21,7 +22,8 @@ type operation struct {
 // operationIndex keys each operation by its method and Gin pattern, as in "GET /places/:placeId".
 type operationIndex map[string]operation
 
-func loadOperations() (operationIndex, error) {
+// loadOperations parses the document once. The routers of a process share the result and only read it.
+var loadOperations = sync.OnceValues(func() (operationIndex, error) {
 	spec, err := apigen.GetSpec()
 	if err != nil {
 		return nil, fmt.Errorf("load OpenAPI document: %w", err)
@@ -36,7 +38,7 @@ func loadOperations() (operationIndex, error) {
 		}
 	}
 	return operations, nil
-}
+})
 
 // newOperation moves the security requirements out of route. The validator would answer a failed
 // one with 400, skip an optional token, and consume the body of a request whose token is optional.

@@ -1,6 +1,7 @@
 package job
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"time"
@@ -10,8 +11,8 @@ import (
 )
 
 const (
-	concurrency  = 4
-	pollInterval = 250 * time.Millisecond
+	concurrency         = 4
+	defaultPollInterval = 250 * time.Millisecond
 	// firstRetryDelay doubles with each retry.
 	firstRetryDelay = time.Second
 	// maxClockSkew is how far the clocks of two instances may differ.
@@ -43,13 +44,14 @@ type Worker struct {
 	scheduler   *cron.Cron
 }
 
-// NewWorker returns a Worker that does nothing until Start.
-func NewWorker(queue *Queue, definitions []Definition, now func() time.Time) *Worker {
+// NewWorker returns a Worker that does nothing until Start. A pollInterval of zero means 250 ms.
+func NewWorker(queue *Queue, definitions []Definition, pollInterval time.Duration, now func() time.Time) *Worker {
+	pollInterval = cmp.Or(pollInterval, defaultPollInterval)
 	server := asynq.NewServerFromRedisClient(queue.redis, asynq.Config{
 		Queues:                   map[string]int{queue.name: 1},
 		Concurrency:              concurrency,
 		TaskCheckInterval:        pollInterval,
-		DelayedTaskCheckInterval: firstRetryDelay,
+		DelayedTaskCheckInterval: pollInterval,
 		RetryDelayFunc:           func(retryCount int, _ error, _ *asynq.Task) time.Duration { return firstRetryDelay << retryCount },
 		ErrorHandler: asynq.ErrorHandlerFunc(func(ctx context.Context, task *asynq.Task, err error) {
 			queue.logger.ErrorContext(ctx, "job failed", "type", task.Type(), "error", err)

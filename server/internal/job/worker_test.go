@@ -25,7 +25,8 @@ func TestScheduledJobRunsAgainInLaterPeriods(t *testing.T) {
 		runCount.Add(1)
 		return nil
 	}
-	worker := job.NewWorker(queue, []job.Definition{{Type: job.Sweep, Handler: countRun, CronSpec: "@every 1s"}}, time.Now)
+	definitions := []job.Definition{{Type: job.Purge, Handler: countRun, CronSpec: "@every 1s"}}
+	worker := job.NewWorker(queue, definitions, 20*time.Millisecond, time.Now)
 
 	require.NoError(t, worker.Start(t.Context()))
 	defer worker.Stop()

@@ -35,7 +35,7 @@ func (s *Store) SignIn(ctx context.Context, email, password string) (string, err
 	found, err := s.findModerator(ctx, "email = ?", email)
 	if err != nil {
 		// Hashing takes as long as comparing, so the response time does not reveal an unknown address.
-		_, _ = hashPassword(password)
+		_, _ = s.hashPassword(password)
 		return "", err
 	}
 	if bcrypt.CompareHashAndPassword([]byte(found.PasswordHash), []byte(password)) != nil {

@@ -2,6 +2,7 @@
 package moderator
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"net/mail"
@@ -29,13 +30,14 @@ type Moderator struct {
 
 // Store creates moderators and signs them in and out.
 type Store struct {
-	db  *gorm.DB
-	now func() time.Time
+	db       *gorm.DB
+	hashCost int
+	now      func() time.Time
 }
 
-// NewStore returns a Store on db.
-func NewStore(db *gorm.DB, now func() time.Time) *Store {
-	return &Store{db: db, now: now}
+// NewStore returns a Store on db. A hashCost of zero means bcrypt.DefaultCost.
+func NewStore(db *gorm.DB, hashCost int, now func() time.Time) *Store {
+	return &Store{db: db, hashCost: cmp.Or(hashCost, bcrypt.DefaultCost), now: now}
 }
 
 // SaveModerator creates a moderator. If email exists, it replaces the password and ends the sessions.
@@ -48,7 +50,7 @@ func (s *Store) SaveModerator(ctx context.Context, email, password string) error
 		return fmt.Errorf("password must have at least %d characters and at most %d bytes",
 			minPasswordLength, maxPasswordByteCount)
 	}
-	passwordHash, err := hashPassword(password)
+	passwordHash, err := s.hashPassword(password)
 	if err != nil {
 		return fmt.Errorf("hash password: %w", err)
 	}
@@ -80,6 +82,6 @@ func isEmailAddress(email string) bool {
 	return err == nil && parsed.Address == email
 }
 
-func hashPassword(password string) ([]byte, error) {
-	return bcrypt.GenerateFromPassword([]byte(password), bcrypt.DefaultCost)
+func (s *Store) hashPassword(password string) ([]byte, error) {
+	return bcrypt.GenerateFromPassword([]byte(password), s.hashCost)
 }
