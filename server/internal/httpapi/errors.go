@@ -111,9 +111,3 @@ func abortWithInvalidRequest(c *gin.Context, err error) {
 func abortWithPanic(c *gin.Context, recovered any) {
 	abortWithError(c, fmt.Errorf("panic: %v\n%s", recovered, debug.Stack()))
 }
-
-// newParameterError returns a 400 error that names a parameter and the start of its value.
-func newParameterError(name, value, reason string) error {
-	return fmt.Errorf("%w: parameter %.100q with value %.100q: %.500s",
-		errInvalidRequest, name, value, reason)
-}

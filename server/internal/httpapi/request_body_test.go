@@ -19,6 +19,9 @@ func TestBadBodyNamesTheFieldAndItsValue(t *testing.T) {
 	for _, testCase := range []struct{ resource, body, field, value string }{
 		{"favorites", ``, "body", "required"},
 		{"favorites", `{"favorites": [`, "body", "EOF"},
+		{"favorites", `{"favorites": []} {"favorites": []}`, "body", "after top-level value"},
+		{"favorites", `{"favorites": null}`, "favorites", `"null"`},
+		{"favorites", `{"favorites": {}}`, "favorites", `"{}"`},
 		{"favorites", `{}`, "favorites", "missing"},
 		{"favorites", `{"favorites": [{"placeId": "a b", ` + updatedAtMember + `}]}`, "favorites.0.placeId", "a b"},
 		{"favorites", `{"favorites": [{"placeId": "a", "tripLabel": "a\u0000b", ` + updatedAtMember + `}]}`, "tripLabel", `a\x00b`},
@@ -49,4 +52,13 @@ func TestBodyOverTwoMebibytesIsRefused(t *testing.T) {
 	response := startEmptyServer(t).Post(t, "/places/lookup", `{"placeIds": []}`+strings.Repeat(" ", 2<<20))
 
 	apitest.RequireError(t, response, http.StatusRequestEntityTooLarge, apigen.ErrorCodeRequestTooLarge)
+}
+
+func TestIntegerWrittenWithAZeroFractionIsAccepted(t *testing.T) {
+	t.Parallel()
+	phone := apitest.StartServerWithPlace(t).SignIn(t, "diner")
+
+	response := phone.Send(t, http.MethodPost, "/places/"+apitest.PlaceID+"/rating", `{"stars": 4.0}`)
+
+	assert.JSONEq(t, `{"dinerRating": 4, "dinerRatingCount": 1}`, response.Body)
 }

@@ -1,7 +1,6 @@
 package httpapi
 
 import (
-	"errors"
 	"fmt"
 	"maps"
 	"net/url"
@@ -69,26 +68,4 @@ func validateQuery(query url.Values, declared openapi3.Parameters) error {
 		}
 	}
 	return nil
-}
-
-// describeValidationError adds the parameter's value, which the validator's message omits.
-func describeValidationError(err error, input *openapi3filter.RequestValidationInput) error {
-	requestErr, isRequestErr := errors.AsType[*openapi3filter.RequestError](err)
-	if !isRequestErr || requestErr.Parameter == nil {
-		return describeBodyError(err)
-	}
-
-	name := requestErr.Parameter.Name
-	value := input.QueryParams.Get(name)
-	if requestErr.Parameter.In == openapi3.ParameterInPath {
-		value = input.PathParams[name]
-	}
-
-	reason := requestErr.Reason
-	if schemaErr, isSchemaErr := errors.AsType[*openapi3.SchemaError](err); isSchemaErr {
-		reason = schemaErr.Reason
-	} else if requestErr.Err != nil {
-		reason = requestErr.Err.Error()
-	}
-	return newParameterError(name, value, reason)
 }
