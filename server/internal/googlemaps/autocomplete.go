@@ -3,6 +3,7 @@ package googlemaps
 import (
 	"cmp"
 	"context"
+	"slices"
 )
 
 // globalArea is sent as the location bias, because without one Google biases by the server's IP.
@@ -64,5 +65,5 @@ func (c *Client) SuggestCities(ctx context.Context, request AutocompleteRequest)
 			Region:  prediction.StructuredFormat.SecondaryText.Text,
 		}
 	}
-	return cities, nil
+	return slices.DeleteFunc(cities, func(city CitySuggestion) bool { return city.PlaceID == "" || city.Name == "" }), nil
 }

@@ -3,6 +3,7 @@ package googlemaps
 import (
 	"context"
 	"net/url"
+	"slices"
 	"strings"
 )
 
@@ -15,10 +16,11 @@ type GeocodeResult struct {
 	FormattedAddress  string            `json:"formattedAddress"`
 	AddressComponents AddressComponents `json:"addressComponents"`
 	Types             []string          `json:"types"`
-	Location          LatLng            `json:"location"`
+	Location          *LatLng           `json:"location"`
 }
 
-// GeocodeAddress returns the matches for address, best first. No match is not an error.
+// GeocodeAddress returns the matches for address, best first, each with a Location. No match is not
+// an error.
 func (c *Client) GeocodeAddress(ctx context.Context, address, language string) ([]GeocodeResult, error) {
 	var response struct {
 		Results []GeocodeResult `json:"results"`
@@ -29,5 +31,8 @@ func (c *Client) GeocodeAddress(ctx context.Context, address, language string) (
 		path:      "/v4/geocode/address/" + pathSyntaxEscaper.Replace(url.PathEscape(address)),
 		query:     buildQuery("languageCode", language),
 	}, &response)
-	return response.Results, err
+	if err != nil {
+		return nil, err
+	}
+	return slices.DeleteFunc(response.Results, func(result GeocodeResult) bool { return result.Location == nil }), nil
 }
