@@ -10,6 +10,7 @@ import (
 
 	"sumac/internal/geo"
 	"sumac/internal/googlemaps"
+	"sumac/internal/textinput"
 )
 
 // ErrNotFound means that the provider answered and knows no such city. A failed request never gives it.
@@ -35,7 +36,7 @@ func NewService(provider *googlemaps.Client) *Service {
 
 // ListSuggestions returns up to five cities for a partial name, best first.
 func (s *Service) ListSuggestions(
-	ctx context.Context, query Query, language, sessionToken string,
+	ctx context.Context, query textinput.Query, language, sessionToken string,
 ) ([]googlemaps.CitySuggestion, error) {
 	return s.provider.SuggestCities(ctx, googlemaps.AutocompleteRequest{
 		Input: string(query), Language: language, SessionToken: sessionToken,
@@ -52,7 +53,7 @@ func (s *Service) GetCenter(ctx context.Context, cityID, sessionToken string) (g
 }
 
 // FindByName returns the geocoder's best match for query, or ErrNotFound.
-func (s *Service) FindByName(ctx context.Context, query Query, language string) (City, error) {
+func (s *Service) FindByName(ctx context.Context, query textinput.Query, language string) (City, error) {
 	results, err := s.provider.GeocodeAddress(ctx, string(query), language)
 	if err != nil {
 		return City{}, err

@@ -3,7 +3,6 @@ package config
 import (
 	"crypto/elliptic"
 	"net"
-	"net/mail"
 	"net/netip"
 	"net/url"
 	"regexp"
@@ -38,11 +37,6 @@ func isDatabaseURL(value string) bool {
 func isRedisURL(value string) bool {
 	_, err := redis.ParseURL(value)
 	return err == nil
-}
-
-func isEmailAddress(value string) bool {
-	parsed, err := mail.ParseAddress(value)
-	return err == nil && parsed.Address == value
 }
 
 func isApplePrivateKey(value string) bool {

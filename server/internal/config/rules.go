@@ -5,6 +5,8 @@ import (
 	"math"
 	"slices"
 	"strings"
+
+	"sumac/internal/textinput"
 )
 
 const expectedRandomValue = "at least 32 random characters, as from `openssl rand -hex 32`"
@@ -43,7 +45,7 @@ func (c Config) evaluateRules() []rule {
 		newRule("CORS_ALLOWED_ORIGINS", areAllValid(c.CORSAllowedOrigins, isOriginOrWildcard),
 			"comma-separated origins, or *"),
 		newSecretRule("SIGNING_SECRET", isStrongSecret(c.SigningSecret), expectedRandomValue),
-		newRule("SUPPORT_EMAIL", c.SupportEmail == "" || isEmailAddress(c.SupportEmail), "an email address"),
+		newRule("SUPPORT_EMAIL", c.SupportEmail == "" || textinput.IsEmailAddress(c.SupportEmail), "an email address"),
 		newRule("MAX_SOCKETS", c.MaxSockets > 0, "a positive integer"),
 		newRule("MAX_SOCKETS_PER_ADDRESS", c.MaxSocketsPerAddress > 0, "a positive integer"),
 		newRule("GOOGLE_CLIENT_IDS", !slices.Contains(c.GoogleClientIDs, ""), "comma-separated OAuth client ids"),
@@ -69,7 +71,7 @@ func (c Config) evaluateRules() []rule {
 			"starttls, tls or none"),
 		newSecretRule("SMTP_PASSWORD", (c.SMTPPassword == "") == (c.SMTPUsername == ""),
 			"a password if and only if SMTP_USERNAME is set"),
-		newRule("MAIL_FROM", isEmailAddress(c.MailFrom), "an email address"),
+		newRule("MAIL_FROM", textinput.IsEmailAddress(c.MailFrom), "an email address"),
 		newRule("APPLE_TEAM_ID", (c.AppleTeamID == "" && !hasAppleSignIn) || appleIDPattern.MatchString(c.AppleTeamID),
 			"10 upper-case letters and digits"),
 		newRule("ANDROID_CERT_FINGERPRINTS", areAllValid(c.AndroidCertFingerprints, fingerprintPattern.MatchString),

@@ -3,9 +3,9 @@ package favorite
 
 import (
 	"fmt"
-	"strings"
 	"time"
-	"unicode/utf8"
+
+	"sumac/internal/textinput"
 )
 
 const (
@@ -50,9 +50,5 @@ type Collection struct {
 
 // ParseTripLabel trims text and checks its length.
 func ParseTripLabel(text string) (string, error) {
-	label := strings.TrimSpace(text)
-	if length := utf8.RuneCountInString(label); length > maxTripLabelLength {
-		return "", fmt.Errorf("has %d characters after trimming, expected at most %d", length, maxTripLabelLength)
-	}
-	return label, nil
+	return textinput.TrimAndCheckLength(text, maxTripLabelLength)
 }

@@ -7,7 +7,6 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"sumac/internal/account"
-	"sumac/internal/apigen"
 	"sumac/internal/tier"
 )
 
@@ -46,9 +45,4 @@ func getCallerTier(ctx context.Context) tier.Tier {
 		return session.User.Entitlement.Tier
 	}
 	return tier.Free
-}
-
-// resolveLanguage applies the default of the language parameter.
-func resolveLanguage(language *apigen.Language) string {
-	return string(getOrDefault(language, apigen.LanguageEn))
 }

@@ -56,14 +56,6 @@ func (h *handler) GeocodeCity(
 	}, nil
 }
 
-func parseTextQuery(text string) (city.Query, error) {
-	query, err := city.ParseQuery(text)
-	if err != nil {
-		return "", newParameterError("query", text, err.Error())
-	}
-	return query, nil
-}
-
 func formatSessionToken(session *apigen.AutocompleteSession) string {
 	if session == nil {
 		return ""

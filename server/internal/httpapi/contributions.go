@@ -26,7 +26,7 @@ func (h *handler) CastVotes(
 	if result.HasChanged {
 		h.notifyWatchers(result.Card)
 	}
-	return apigen.CastVotes200JSONResponse{DietTags: buildDietTagResponses(result.Card.DietTags())}, nil
+	return apigen.CastVotes200JSONResponse{DietTags: mapSlice(result.Card.DietTags(), buildDietTag)}, nil
 }
 
 // RatePlace handles POST /places/{placeId}/rating.
@@ -64,7 +64,7 @@ func (h *handler) notifyWatchers(card place.Card) {
 	h.Notifier.NotifyWatchers(apigen.PlaceChangedMessage{
 		Type:             apigen.PlaceChangedMessageTypePlaceChanged,
 		PlaceID:          card.ID,
-		DietTags:         buildDietTagResponses(card.DietTags()),
+		DietTags:         mapSlice(card.DietTags(), buildDietTag),
 		DinerRating:      card.DinerSummary.ComputeRating(),
 		DinerRatingCount: card.DinerSummary.RatingCount,
 	}, card.DinerSummary.Revision)

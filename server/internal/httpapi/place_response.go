@@ -26,8 +26,8 @@ func (h *handler) buildPlaceResponse(card place.Card, now time.Time) apigen.Plac
 		RatingCount:      card.RatingCount,
 		DinerRating:      card.DinerSummary.ComputeRating(),
 		DinerRatingCount: card.DinerSummary.RatingCount,
-		DietTags:         buildDietTagResponses(card.DietTags()),
-		OpenIntervals:    buildIntervalResponses(availability.OpenIntervals),
+		DietTags:         mapSlice(card.DietTags(), buildDietTag),
+		OpenIntervals:    mapSlice(availability.OpenIntervals, buildOpenInterval),
 		IsAlwaysOpen:     availability.IsAlwaysOpen,
 		HoursValidUntil:  availability.ValidUntil,
 		UtcOffsetMinutes: availability.UTCOffsetMinutes,
@@ -45,28 +45,20 @@ func (h *handler) buildNearbyPlaces(matches []place.Match) []apigen.NearbyPlace 
 	})
 }
 
-func buildDietTagResponses(tags []diet.Tag) []apigen.DietTag {
-	responses := make([]apigen.DietTag, len(tags))
-	for index, tag := range tags {
-		responses[index] = apigen.DietTag{
-			Diet:            apigen.Diet(tag.Diet),
-			ProviderSignal:  tag.ProviderSignal,
-			ConfirmCount:    tag.ConfirmCount,
-			RejectCount:     tag.RejectCount,
-			State:           apigen.DietTagState(tag.State),
-			IsMatch:         tag.IsMatch,
-			IsMixed:         tag.IsMixed,
-			IsDedicated:     tag.IsDedicated,
-			LastConfirmedAt: omitZero(tag.LastConfirmedOn),
-		}
+func buildDietTag(tag diet.Tag) apigen.DietTag {
+	return apigen.DietTag{
+		Diet:            apigen.Diet(tag.Diet),
+		ProviderSignal:  tag.ProviderSignal,
+		ConfirmCount:    tag.ConfirmCount,
+		RejectCount:     tag.RejectCount,
+		State:           apigen.DietTagState(tag.State),
+		IsMatch:         tag.IsMatch,
+		IsMixed:         tag.IsMixed,
+		IsDedicated:     tag.IsDedicated,
+		LastConfirmedAt: omitZero(tag.LastConfirmedOn),
 	}
-	return responses
 }
 
-func buildIntervalResponses(intervals []hours.Interval) []apigen.OpenInterval {
-	responses := make([]apigen.OpenInterval, len(intervals))
-	for index, interval := range intervals {
-		responses[index] = apigen.OpenInterval{Start: interval.Start, End: interval.End}
-	}
-	return responses
+func buildOpenInterval(interval hours.Interval) apigen.OpenInterval {
+	return apigen.OpenInterval{Start: interval.Start, End: interval.End}
 }

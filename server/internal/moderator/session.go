@@ -10,6 +10,8 @@ import (
 
 	"golang.org/x/crypto/bcrypt"
 	"gorm.io/gorm"
+
+	"sumac/internal/textinput"
 )
 
 // SessionLifetime is how long a sign-in lasts.
@@ -29,7 +31,7 @@ func (sessionRow) TableName() string { return "moderator_sessions" }
 // SignIn returns the token of a new session, or ErrUnauthenticated.
 func (s *Store) SignIn(ctx context.Context, email, password string) (string, error) {
 	email = NormalizeEmail(email)
-	if !isEmailAddress(email) || len(password) > maxPasswordByteCount {
+	if !textinput.IsEmailAddress(email) || len(password) > maxPasswordByteCount {
 		return "", ErrUnauthenticated
 	}
 	found, err := s.findModerator(ctx, "email = ?", email)

@@ -5,7 +5,6 @@ import (
 	"cmp"
 	"context"
 	"fmt"
-	"net/mail"
 	"strings"
 	"time"
 	"unicode/utf8"
@@ -13,6 +12,8 @@ import (
 	"golang.org/x/crypto/bcrypt"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
+
+	"sumac/internal/textinput"
 )
 
 const (
@@ -43,7 +44,7 @@ func NewStore(db *gorm.DB, hashCost int, now func() time.Time) *Store {
 // SaveModerator creates a moderator. If email exists, it replaces the password and ends the sessions.
 func (s *Store) SaveModerator(ctx context.Context, email, password string) error {
 	email = NormalizeEmail(email)
-	if !isEmailAddress(email) {
+	if !textinput.IsEmailAddress(email) {
 		return fmt.Errorf("email is %q: expected an email address", email)
 	}
 	if utf8.RuneCountInString(password) < minPasswordLength || len(password) > maxPasswordByteCount {
@@ -75,11 +76,6 @@ func (s *Store) SaveModerator(ctx context.Context, email, password string) error
 // NormalizeEmail returns email as it is stored.
 func NormalizeEmail(email string) string {
 	return strings.ToLower(strings.TrimSpace(email))
-}
-
-func isEmailAddress(email string) bool {
-	parsed, err := mail.ParseAddress(email)
-	return err == nil && parsed.Address == email
 }
 
 func (s *Store) hashPassword(password string) ([]byte, error) {

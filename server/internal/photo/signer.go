@@ -8,6 +8,8 @@ import (
 	"errors"
 	"fmt"
 	"net/url"
+
+	"sumac/internal/secret"
 )
 
 // ErrInvalidSignature means that this server did not issue the photo URL.
@@ -16,12 +18,12 @@ var ErrInvalidSignature = errors.New("signature does not match placeId and index
 // Signer issues photo URLs. Each download is billed and some photos are locked, so only a URL that
 // a response contained is served.
 type Signer struct {
-	secret []byte
+	key []byte
 }
 
-// NewSigner returns a Signer keyed with secret.
-func NewSigner(secret string) *Signer {
-	return &Signer{secret: []byte(secret)}
+// NewSigner returns a Signer whose key derives from signingSecret.
+func NewSigner(signingSecret string) *Signer {
+	return &Signer{key: secret.DeriveKey(signingSecret, "photo-url")}
 }
 
 // SignURL returns the URL, relative to the server's address, of the photo of placeID at index. The
@@ -40,8 +42,7 @@ func (s *Signer) VerifySignature(placeID string, index int, signature string) er
 }
 
 func (s *Signer) computeSignature(placeID string, index int) string {
-	mac := hmac.New(sha256.New, s.secret)
-	// The prefix separates photo signatures from any other use of the secret.
-	mac.Write(fmt.Appendf(nil, "photo:%d:%s", index, placeID))
+	mac := hmac.New(sha256.New, s.key)
+	mac.Write(fmt.Appendf(nil, "%d:%s", index, placeID))
 	return base64.RawURLEncoding.EncodeToString(mac.Sum(nil))
 }

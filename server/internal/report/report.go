@@ -2,10 +2,9 @@
 package report
 
 import (
-	"fmt"
-	"strings"
 	"time"
-	"unicode/utf8"
+
+	"sumac/internal/textinput"
 )
 
 const maxNoteLength = 500
@@ -47,9 +46,5 @@ type Report struct {
 
 // ParseNote trims text and checks its length.
 func ParseNote(text string) (string, error) {
-	note := strings.TrimSpace(text)
-	if length := utf8.RuneCountInString(note); length > maxNoteLength {
-		return "", fmt.Errorf("has %d characters after trimming, expected at most %d", length, maxNoteLength)
-	}
-	return note, nil
+	return textinput.TrimAndCheckLength(text, maxNoteLength)
 }

@@ -35,11 +35,6 @@ type City struct {
 	nameKeys []string
 }
 
-// ListCities returns the whole table.
-func ListCities() []City {
-	return slices.Clone(cities)
-}
-
 // GetCity returns the city with cityID.
 func GetCity(cityID string) (City, bool) {
 	index := slices.IndexFunc(cities, func(city City) bool { return city.ID == cityID })

@@ -1,4 +1,4 @@
-package city
+package textinput
 
 import (
 	"fmt"
@@ -13,11 +13,11 @@ const (
 	maxQueryLength = 80
 )
 
-// Query is a typed city name that ParseQuery has validated.
+// Query is a typed name of a city or a restaurant that ParseQuery has validated.
 type Query string
 
 // ParseQuery trims text, collapses its spaces and checks its length in characters. Case and accents
-// are kept: the provider ignores them where they do not distinguish two cities.
+// are kept: the provider ignores them where they do not distinguish two names.
 func ParseQuery(text string) (Query, error) {
 	// NFC makes a letter with a combining accent count as one character.
 	text = norm.NFC.String(strings.Join(strings.Fields(text), " "))

@@ -1,4 +1,4 @@
-package city_test
+package textinput_test
 
 import (
 	"testing"
@@ -7,8 +7,8 @@ import (
 	"golang.org/x/text/unicode/norm"
 	"pgregory.net/rapid"
 
-	"sumac/internal/city"
 	"sumac/internal/propertytest"
+	"sumac/internal/textinput"
 )
 
 func TestParseQueryIgnoresPaddingAndUnicodeComposition(t *testing.T) {
@@ -16,9 +16,9 @@ func TestParseQueryIgnoresPaddingAndUnicodeComposition(t *testing.T) {
 		name := rapid.StringMatching(`[a-zA-Zãéİ東京]{2,80}`).Draw(t, "name")
 		padding := rapid.StringMatching("[ \t\n\u00a0\u3000]{0,3}").Draw(t, "padding")
 
-		query, err := city.ParseQuery(padding + norm.NFD.String(name) + padding)
+		query, err := textinput.ParseQuery(padding + norm.NFD.String(name) + padding)
 
 		require.NoError(t, err)
-		require.Equal(t, city.Query(name), query)
+		require.Equal(t, textinput.Query(name), query)
 	})
 }
