@@ -40,7 +40,7 @@ func (a *App) wireWorker(settings config.Config, options Options, db *gorm.DB, d
 		{Type: job.ProcessPhoto, Handler: dependencies.DinerPhotos.ProcessPhoto},
 		{Type: job.DeleteObjects, Handler: job.IgnorePayload(dependencies.DinerPhotos.DeleteDueObjects)},
 		{Type: job.SendNotifications, Handler: job.IgnorePayload(outbox.SendPending)},
-		{Type: job.Sweep, Handler: job.IgnorePayload(scheduled.EnqueueMissedJobs), CronSpec: "*/5 * * * *"},
+		{Type: job.EnqueueMissed, Handler: job.IgnorePayload(scheduled.EnqueueMissedJobs), CronSpec: "*/5 * * * *"},
 		{Type: job.RefreshPlaces, Handler: job.IgnorePayload(scheduled.RefreshTaggedPlaces), CronSpec: "10 * * * *"},
 		{Type: job.Purge, Handler: job.IgnorePayload(scheduled.PurgeExpiredData), CronSpec: "40 * * * *"},
 	}, options.JobPollInterval, options.Now)

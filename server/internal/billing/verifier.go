@@ -8,7 +8,7 @@ import (
 	"time"
 )
 
-// ErrInvalidReceipt means that the store does not vouch for a receipt.
+// ErrInvalidReceipt means that the store rejects a receipt.
 var ErrInvalidReceipt = errors.New("invalid receipt")
 
 // Purchase is one paid period.

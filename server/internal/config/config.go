@@ -90,14 +90,14 @@ func loadWithRules(environment map[string]string, evaluateRules func(Config) []r
 		FuncMap:     map[reflect.Type]env.ParserFunc{reflect.TypeFor[string](): trimString},
 	})
 
-	problems := describeParseErrors(parseErr)
+	violations := describeParseErrors(parseErr)
 	for _, rule := range evaluateRules(config) {
 		if !rule.isSatisfied {
-			problems[rule.variable] = rule.describeViolation(environment[rule.variable])
+			violations[rule.variable] = rule.describeViolation(environment[rule.variable])
 		}
 	}
-	if len(problems) > 0 {
-		lines := slices.Sorted(maps.Values(problems))
+	if len(violations) > 0 {
+		lines := slices.Sorted(maps.Values(violations))
 		return Config{}, fmt.Errorf("invalid configuration:\n  %s", strings.Join(lines, "\n  "))
 	}
 
@@ -113,13 +113,13 @@ func trimString(value string) (any, error) {
 
 // describeParseErrors returns a message per variable. The library's errors name struct fields.
 func describeParseErrors(err error) map[string]string {
-	problems := map[string]string{}
+	violations := map[string]string{}
 	aggregate, _ := errors.AsType[env.AggregateError](err)
 	for _, cause := range aggregate.Errors {
 		parseErr, _ := errors.AsType[env.ParseError](cause)
 		field, _ := reflect.TypeFor[Config]().FieldByName(parseErr.Name)
 		variable := field.Tag.Get("env")
-		problems[variable] = fmt.Sprintf("%s is invalid: %v", variable, cause)
+		violations[variable] = fmt.Sprintf("%s is invalid: %v", variable, cause)
 	}
-	return problems
+	return violations
 }

@@ -63,11 +63,11 @@ func (s *Service) Get(ctx context.Context, userID, placeID string) (Contribution
 	}
 
 	contribution := Contribution{Stars: rating.Stars}
-	creationTimes := []time.Time{rating.Stamp.CreatedAt}
+	creationTimes := []time.Time{rating.Timestamps.CreatedAt}
 	for _, votedDiet := range diet.ListAll() {
 		if row, exists := votes[votedDiet]; exists {
 			contribution.Votes = append(contribution.Votes, row.Vote)
-			creationTimes = append(creationTimes, row.Stamp.CreatedAt)
+			creationTimes = append(creationTimes, row.Timestamps.CreatedAt)
 		}
 	}
 	contribution.UpdatedAt = slices.MaxFunc(creationTimes, time.Time.Compare).UTC()

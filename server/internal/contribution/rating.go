@@ -9,10 +9,10 @@ import (
 )
 
 type ratingRow struct {
-	UserID  string `gorm:"primaryKey"`
-	PlaceID string `gorm:"primaryKey"`
-	Stars   int
-	Stamp   stamp `gorm:"embedded"`
+	UserID     string `gorm:"primaryKey"`
+	PlaceID    string `gorm:"primaryKey"`
+	Stars      int
+	Timestamps timestamps `gorm:"embedded"`
 }
 
 func (ratingRow) TableName() string { return "ratings" }
@@ -24,11 +24,11 @@ func (s *Service) RatePlace(ctx context.Context, submission Submission, stars in
 		if err != nil {
 			return false, err
 		}
-		next, isNewer := stored.Stamp.computeSuccessor(submission.CreatedAt, s.now())
+		next, isNewer := stored.Timestamps.computeSuccessor(submission.CreatedAt, s.now())
 		if !isNewer {
 			return false, nil
 		}
-		row := ratingRow{UserID: submission.UserID, PlaceID: submission.PlaceID, Stars: stars, Stamp: next}
+		row := ratingRow{UserID: submission.UserID, PlaceID: submission.PlaceID, Stars: stars, Timestamps: next}
 		if err := tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&row).Error; err != nil {
 			return false, fmt.Errorf("save rating: %w", err)
 		}

@@ -45,7 +45,7 @@ type voteRow struct {
 	UserID  string
 	PlaceID string
 	Vote
-	Stamp stamp `gorm:"embedded"`
+	Timestamps timestamps `gorm:"embedded"`
 }
 
 func (voteRow) TableName() string { return "votes" }
@@ -63,8 +63,8 @@ func (s *Service) CastVotes(ctx context.Context, submission Submission, votes []
 			if vote.Verdict != Confirm {
 				vote.IsWholeMenu = nil
 			}
-			if next, isNewer := stored[vote.Diet].Stamp.computeSuccessor(submission.CreatedAt, s.now()); isNewer {
-				rows = append(rows, voteRow{UserID: submission.UserID, PlaceID: submission.PlaceID, Vote: vote, Stamp: next})
+			if next, isNewer := stored[vote.Diet].Timestamps.computeSuccessor(submission.CreatedAt, s.now()); isNewer {
+				rows = append(rows, voteRow{UserID: submission.UserID, PlaceID: submission.PlaceID, Vote: vote, Timestamps: next})
 			}
 		}
 		if len(rows) == 0 {

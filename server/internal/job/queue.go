@@ -1,5 +1,5 @@
 // Package job runs background work through asynq. Redis only triggers it: PostgreSQL records what
-// is still to be done, every handler is idempotent, and Sweep enqueues what was missed.
+// is still to be done, every handler is idempotent, and EnqueueMissed recovers lost jobs.
 package job
 
 import (
@@ -20,7 +20,7 @@ const (
 	ProcessPhoto      Type = "process_photo"
 	DeleteObjects     Type = "delete_objects"
 	SendNotifications Type = "send_notifications"
-	Sweep             Type = "sweep"
+	EnqueueMissed     Type = "enqueue_missed"
 	RefreshPlaces     Type = "refresh_places"
 	Purge             Type = "purge"
 )
@@ -28,7 +28,7 @@ const (
 const (
 	enqueueTimeout = time.Second
 	attemptTimeout = 10 * time.Minute
-	// maxRetryCount ends the retries after about two minutes, before the next Sweep.
+	// maxRetryCount ends the retries after about two minutes, before the next EnqueueMissed.
 	maxRetryCount = 7
 )
 

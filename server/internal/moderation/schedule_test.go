@@ -31,7 +31,7 @@ func TestScheduledJobsRunOnceAcrossTwoInstances(t *testing.T) {
 	second.startWorker(t)
 
 	logs := first.Log.String() + second.Log.String()
-	for _, jobType := range []string{"sweep", "refresh_places", "purge"} {
+	for _, jobType := range []string{"enqueue_missed", "refresh_places", "purge"} {
 		assert.Equal(t, 1, strings.Count(logs, `msg="job finished" type=`+jobType), jobType)
 	}
 }

@@ -14,7 +14,7 @@ func formatSubject(batch []namedNotification) string {
 	return fmt.Sprintf("Sumac moderation: %d new items", len(batch))
 }
 
-// formatBody quotes each line of a note, so that a diner's text cannot pass for ours.
+// formatBody quotes each line of a note, so that a diner's text cannot be mistaken for the server's.
 func formatBody(batch []namedNotification, reviewURL string) string {
 	var body strings.Builder
 	for _, item := range batch {

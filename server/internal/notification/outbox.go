@@ -50,7 +50,7 @@ func NewOutbox(db *gorm.DB, mailer *Mailer, reviewURL string) *Outbox {
 }
 
 // SendPending mails each moderator their oldest notifications, up to maxCountPerMessage. A refused
-// address does not hold back the others.
+// address does not block the others.
 func (o *Outbox) SendPending(ctx context.Context) error {
 	var recipients []moderator.Moderator
 	err := o.db.WithContext(ctx).Order("email").Find(&recipients, "id in (select moderator_id from notifications)").Error

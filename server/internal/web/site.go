@@ -1,5 +1,5 @@
 // Package web serves what browsers and operating systems request: the page behind a shared link,
-// the legal pages, their assets, and the files that associate the domain with the app.
+// the legal and moderation pages, their assets, and the files that associate the domain with the app.
 package web
 
 import (
