@@ -5,8 +5,10 @@
   aspect-ratio: 16 / 10;
   overflow: hidden;
   border-radius: 24px;
-  background: var(--accent-tint);
-  color: var(--accent);
+  background:
+    radial-gradient(circle, #ffffff1a 47px, transparent 48px),
+    radial-gradient(circle, #ffffff1a 84px, transparent 85px), var(--cuisine);
+  color: #ffffff;
 }
 
 .hero.without-photo {
