@@ -4,12 +4,15 @@ import (
 	"net/http"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"sumac/dev/apitest"
 	"sumac/internal/apigen"
+	"sumac/internal/database/databasetest"
+	"sumac/internal/search"
 )
 
 func (f fixture) searchPlaces(t *testing.T) []apigen.NearbyPlace {
@@ -22,6 +25,14 @@ func (f fixture) assertTablesEmpty(t *testing.T, tables ...string) {
 	for _, table := range tables {
 		assert.Zero(t, f.CountRows(t, table), table)
 	}
+}
+
+func startWithKosherVote(t *testing.T) fixture {
+	t.Helper()
+	server := startWithoutWorker(t, nil)
+	vote := server.diner.Send(t, http.MethodPost, placePath+"/votes", `{"votes": [{"diet": "kosher", "vote": "confirm"}]}`)
+	require.Equal(t, http.StatusOK, vote.Status)
+	return server
 }
 
 func TestScheduledJobsRunOnceAcrossTwoInstances(t *testing.T) {
@@ -55,9 +66,7 @@ func TestPurgeKeepsPlacesWithinTheRetention(t *testing.T) {
 }
 
 func TestDinerTaggedPlaceIsRefreshedBeforeThePurge(t *testing.T) {
-	server := startWithoutWorker(t, nil)
-	vote := server.diner.Send(t, http.MethodPost, placePath+"/votes", `{"votes": [{"diet": "kosher", "vote": "confirm"}]}`)
-	require.Equal(t, http.StatusOK, vote.Status)
+	server := startWithKosherVote(t)
 	callCount := server.Google.CountCalls()
 
 	server.runSchedulesAfter(t, 28*day)
@@ -65,6 +74,17 @@ func TestDinerTaggedPlaceIsRefreshedBeforeThePurge(t *testing.T) {
 	server.runSchedulesAfter(t, 3*day)
 
 	assert.Equal(t, 1, server.CountRows(t, "place_contents"))
+}
+
+func TestPurgedDinerTaggedPlaceIsRestoredByTheNextRefresh(t *testing.T) {
+	server := startWithKosherVote(t)
+	db := databasetest.OpenURL(t, server.DatabaseURL)
+	require.NoError(t, search.PurgeCache(t.Context(), db, apitest.StartTime.Add(time.Minute)))
+	server.assertTablesEmpty(t, "place_contents")
+
+	server.runSchedulesAfter(t, time.Hour)
+
+	assert.Equal(t, 1, server.CountRows(t, "(select from place_contents where matching_diets = '{kosher}') as matches"))
 }
 
 func TestPurgeDeletesExpiredSessionsAndNonces(t *testing.T) {
