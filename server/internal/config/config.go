@@ -49,7 +49,7 @@ type Config struct {
 	ProviderDailyBudget int           `env:"PROVIDER_DAILY_BUDGET" envDefault:"2000"`
 	PlaceFreshness      time.Duration `env:"PLACE_FRESHNESS" envDefault:"24h"`
 	PlaceRetention      time.Duration `env:"PLACE_RETENTION" envDefault:"720h"`
-	SearchMaxRounds     int           `env:"SEARCH_MAX_ROUNDS" envDefault:"4"`
+	SearchMaxRounds     int           `env:"SEARCH_MAX_ROUNDS" envDefault:"6"`
 
 	S3Endpoint        string `env:"S3_ENDPOINT"`
 	S3Region          string `env:"S3_REGION" envDefault:"us-east-1"`

@@ -34,7 +34,7 @@ func TestLoadAppliesDefaults(t *testing.T) {
 	require.NoError(t, err)
 	assert.Equal(t, ":8080", settings.ListenAddress)
 	assert.Equal(t, 24*time.Hour, settings.PlaceFreshness)
-	assert.Equal(t, 4, settings.SearchMaxRounds)
+	assert.Equal(t, 6, settings.SearchMaxRounds)
 	assert.Equal(t, 2000, settings.ProviderDailyBudget)
 	assert.Empty(t, settings.TrustedProxies)
 	assert.Empty(t, settings.CORSAllowedOrigins)

@@ -43,6 +43,18 @@ func (s *Store) FindBeyond(ctx context.Context, query Query, minDistanceM float6
 		Where("(is_diner_tagged or fetched_at > ?)", cutoff), query)
 }
 
+// FindNearestOmitted returns at most one place: the nearest inside area that has traits, was
+// fetched after fetchedAfter and is not among placeIDs.
+func (s *Store) FindNearestOmitted(
+	ctx context.Context, area geo.Circle, traits Traits, placeIDs []string, fetchedAfter time.Time,
+) ([]Match, error) {
+	statement := s.db.WithContext(ctx).Where("stated_diets @> ? and fetched_at > ?", traits.StatedDiets, fetchedAfter)
+	if len(placeIDs) > 0 {
+		statement = statement.Where("place_id not in ?", placeIDs)
+	}
+	return findMatches(statement, Query{Area: area, Diets: traits.StatedDiets, Cuisine: traits.Cuisine, Limit: 1})
+}
+
 // FindByIDs returns the operational eateries of any age among placeIDs that are inside area.
 func (s *Store) FindByIDs(ctx context.Context, area geo.Circle, placeIDs []string) ([]Match, error) {
 	if len(placeIDs) == 0 {

@@ -26,6 +26,13 @@ type Query struct {
 	Limit         int
 }
 
+// Traits selects places by the provider's data alone, without votes or implied diets.
+type Traits struct {
+	StatedDiets DietArray
+	// Cuisine is empty to accept any.
+	Cuisine cuisine.Cuisine
+}
+
 // addConditions returns statement with the conditions of q. They also let through the corners of
 // the box around Area, and the places that only may be open.
 func (q Query) addConditions(statement *gorm.DB) (*gorm.DB, error) {

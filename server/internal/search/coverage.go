@@ -2,6 +2,7 @@ package search
 
 import (
 	"fmt"
+	"math"
 	"slices"
 	"time"
 
@@ -16,6 +17,18 @@ type coverage map[string][]geo.Circle
 
 func (c coverage) containsPoint(query providerQuery, point geo.Point) bool {
 	return slices.ContainsFunc(c[query.key], func(circle geo.Circle) bool { return circle.Contains(point) })
+}
+
+// findNearestRadius returns the radius of the circle of query whose boundary is nearest to point, or
+// fetchRadiusM if query has no circle.
+func (c coverage) findNearestRadius(query providerQuery, point geo.Point) float64 {
+	radiusM, minDistanceM := float64(fetchRadiusM), math.Inf(1)
+	for _, circle := range c[query.key] {
+		if distanceM := circle.Center.DistanceTo(point) - circle.RadiusM; distanceM < minDistanceM {
+			radiusM, minDistanceM = circle.RadiusM, distanceM
+		}
+	}
+	return radiusM
 }
 
 type coverageRow struct {

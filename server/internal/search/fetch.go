@@ -61,27 +61,37 @@ func (s *Service) runFetches(ctx context.Context, requests []fetchRequest) error
 // places share one timestamp, so the circle is never fresh after they are stale.
 func (s *Service) runFetch(ctx context.Context, request fetchRequest) error {
 	fetchedAt := s.now()
-	radiusM, err := s.cachePages(ctx, request, fetchedAt)
+	placeIDs, radiusM, err := s.cachePages(ctx, request, fetchedAt)
 	if err != nil {
 		return err
+	}
+	if expected := request.query.expected; expected != nil {
+		radiusM, err = s.limitToNearestOmission(ctx, geo.Circle{Center: request.center, RadiusM: radiusM}, *expected, placeIDs)
+		if err != nil {
+			return err
+		}
 	}
 	return saveCoverage(s.db.WithContext(ctx), coverageRow{
 		QueryKey:  request.query.key,
 		Center:    request.center,
-		RadiusM:   max(minCoverageRadiusM, min(radiusM, fetchRadiusM)),
+		RadiusM:   max(minCoverageRadiusM, radiusM),
 		FetchedAt: fetchedAt,
 	})
 }
 
-// cachePages stores the results of request, and returns the radius inside which they are complete.
-func (s *Service) cachePages(ctx context.Context, request fetchRequest, fetchedAt time.Time) (float64, error) {
+// cachePages stores the results of request, and returns their ids and the radius inside which they
+// are complete.
+func (s *Service) cachePages(
+	ctx context.Context, request fetchRequest, fetchedAt time.Time,
+) (placeIDs []string, radiusM float64, err error) {
 	var pageToken string
 	var lastDistanceM float64
 	for pageCount := 1; ; pageCount++ {
 		page, err := s.cachePage(ctx, request, pageToken, fetchedAt)
 		if err != nil {
-			return 0, err
+			return nil, 0, err
 		}
+		placeIDs = append(placeIDs, listPlaceIDs(page)...)
 		if placeCount := len(page.Places); placeCount > 0 {
 			lastDistanceM = request.center.DistanceTo(page.Places[placeCount-1].Location.Point())
 		}
@@ -89,10 +99,10 @@ func (s *Service) cachePages(ctx context.Context, request fetchRequest, fetchedA
 		pageToken = page.NextPageToken
 		isTruncated := pageCount == request.query.maxPageCount && (page.IsFull || pageToken != "")
 		if isTruncated {
-			return lastDistanceM, nil
+			return placeIDs, min(lastDistanceM, fetchRadiusM), nil
 		}
 		if pageToken == "" {
-			return fetchRadiusM, nil
+			return placeIDs, fetchRadiusM, nil
 		}
 	}
 }
@@ -117,4 +127,12 @@ func (s *Service) fetchPage(ctx context.Context, request fetchRequest, pageToken
 		return s.provider.SearchNearby(ctx, area, request.query.placeTypes)
 	}
 	return s.provider.SearchText(ctx, googlemaps.TextSearchRequest{Text: request.query.text, Bias: area, PageToken: pageToken})
+}
+
+func listPlaceIDs(page googlemaps.SearchPage) []string {
+	placeIDs := make([]string, len(page.Places))
+	for index, source := range page.Places {
+		placeIDs[index] = source.ID
+	}
+	return placeIDs
 }

@@ -28,18 +28,40 @@ type gap struct {
 
 // planRound returns the fetches that next extend covered over disc, or none if it is complete.
 func planRound(groups []queryGroup, covered coverage, disc geo.Circle) []fetchRequest {
-	if gaps := findGaps(slices.Concat(groups...), covered, []sample{{point: disc.Center}}); len(gaps) > 0 {
+	center := []sample{{point: disc.Center}}
+	if gaps := findGaps(slices.Concat(groups...), covered, center); len(gaps) > 0 {
 		return buildFetchRequests(gaps)
 	}
 
-	// A match belongs to every group, so covering any one group finds all matches.
-	samples := spreadSamples(disc)
-	gapsByGroup := make([][]gap, len(groups))
-	for index, group := range groups {
-		gapsByGroup[index] = findGaps(group, covered, samples)
+	// A match belongs to every group and to their combination, so covering one finds all matches.
+	group, gaps := selectCheapestGroup(appendCombinedGroup(groups), covered, spreadSamples(disc))
+	if centerGaps := findGaps(group, covered, center); len(centerGaps) > 0 {
+		return buildFetchRequests(centerGaps)
 	}
-	fewestGaps := slices.MinFunc(gapsByGroup, func(a, b []gap) int { return cmp.Compare(len(a), len(b)) })
-	return buildFetchRequests(selectNearestPerQuadrant(fewestGaps))
+	return buildFetchRequests(selectNearestPerQuadrant(gaps))
+}
+
+// selectCheapestGroup returns the group whose gaps should take the fewest calls, and those gaps.
+func selectCheapestGroup(groups []queryGroup, covered coverage, samples []sample) (cheapest queryGroup, cheapestGaps []gap) {
+	minCost := math.Inf(1)
+	for _, group := range groups {
+		gaps := findGaps(group, covered, samples)
+		if cost := estimateCost(gaps, covered); cost < minCost {
+			cheapest, cheapestGaps, minCost = group, gaps, cost
+		}
+	}
+	return cheapest, cheapestGaps
+}
+
+// estimateCost returns a value proportional to the calls that fill gaps. Each gap stands for an
+// equal area, and a fetch covers about as much as the nearest circle of its query.
+func estimateCost(gaps []gap, covered coverage) float64 {
+	var cost float64
+	for _, uncovered := range gaps {
+		radiusM := covered.findNearestRadius(uncovered.query, uncovered.point)
+		cost += float64(uncovered.query.maxPageCount) / (radiusM * radiusM)
+	}
+	return cost
 }
 
 // spreadSamples spreads points evenly over disc on a Fermat spiral, from the centre to the boundary.

@@ -52,14 +52,7 @@ func (s *Service) FindByName(ctx context.Context, name string, center geo.Point)
 func (s *Service) fetchNamePage(ctx context.Context, request fetchRequest) ([]string, error) {
 	return s.nameFetches.Do(ctx, request.key, fetchTimeout, func(ctx context.Context) ([]string, error) {
 		page, err := s.cachePage(ctx, request, "", s.now())
-		if err != nil {
-			return nil, err
-		}
-		placeIDs := make([]string, len(page.Places))
-		for index, source := range page.Places {
-			placeIDs[index] = source.ID
-		}
-		return placeIDs, nil
+		return listPlaceIDs(page), err
 	})
 }
 

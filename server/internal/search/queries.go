@@ -19,6 +19,10 @@ type providerQuery struct {
 	placeTypes []string
 	// maxPageCount is the page count at which the provider truncates the results.
 	maxPageCount int
+	// terms stand for this query in a combined query, each as an alternative.
+	terms []term
+	// expected describes the places that a combined query must return. It is nil if unknown.
+	expected *place.Traits
 }
 
 // queryGroup holds the queries that together find every candidate for one diet or cuisine.
@@ -26,38 +30,42 @@ type queryGroup []providerQuery
 
 var (
 	restaurantQuery = newTextQuery("restaurant")
-	halalQuery      = newTextQuery("halal restaurant")
-	veganQuery      = newTextQuery("vegan restaurant")
-	vegetarianQuery = newTextQuery("vegetarian restaurant")
+	halalQuery      = newTermQuery(term{text: "halal", diet: diet.Halal})
+	veganQuery      = newTermQuery(term{text: "vegan", diet: diet.Vegan})
+	vegetarianQuery = newTermQuery(term{text: "vegetarian", diet: diet.Vegetarian})
 )
 
 var dietQueryGroups = map[diet.Diet]queryGroup{
 	diet.Halal:      {halalQuery},
-	diet.Kosher:     {newTextQuery("kosher restaurant")},
+	diet.Kosher:     {newTermQuery(term{text: "kosher", diet: diet.Kosher})},
 	diet.Vegan:      {veganQuery},
 	diet.Vegetarian: {vegetarianQuery, veganQuery},
 	diet.Pescatarian: {
-		newTextQuery("pescatarian restaurant"), vegetarianQuery, veganQuery,
-		newTypeQuery(diet.Pescatarian.GoogleTypes()),
+		newTermQuery(term{text: "pescatarian"}), vegetarianQuery, veganQuery,
+		newTypeQuery(diet.Pescatarian.GoogleTypes(), term{text: "seafood"}, term{text: "sushi"}),
 	},
-	diet.GlutenFree: {newTextQuery("gluten-free restaurant")},
-	diet.DairyFree:  {newTextQuery("dairy-free restaurant"), veganQuery},
+	diet.GlutenFree: {newTermQuery(term{text: "gluten-free", diet: diet.GlutenFree})},
+	diet.DairyFree:  {newTermQuery(term{text: "dairy-free", diet: diet.DairyFree}), veganQuery},
 	// No query selects on the alcohol booleans, so halal places serve as candidates.
-	diet.AlcoholFree: {newTextQuery("alcohol-free restaurant"), halalQuery},
+	diet.AlcoholFree: {newTermQuery(term{text: "alcohol-free"}), halalQuery},
 }
 
-func newTextQuery(text string) providerQuery {
-	return providerQuery{key: "text:" + text, text: text, maxPageCount: googlemaps.MaxTextSearchPages}
+func newTextQuery(text string, terms ...term) providerQuery {
+	return providerQuery{key: "text:" + text, text: text, maxPageCount: googlemaps.MaxTextSearchPages, terms: terms}
 }
 
-func newTypeQuery(placeTypes []string) providerQuery {
-	return providerQuery{key: "types:" + strings.Join(placeTypes, ","), placeTypes: placeTypes, maxPageCount: 1}
+func newTermQuery(source term) providerQuery {
+	return newTextQuery(formatTerms([]term{source}), source)
+}
+
+func newTypeQuery(placeTypes []string, terms ...term) providerQuery {
+	return providerQuery{key: "types:" + strings.Join(placeTypes, ","), placeTypes: placeTypes, maxPageCount: 1, terms: terms}
 }
 
 // buildCuisineGroup also asks for the cuisine's subtypes, since a text search for Japanese
 // restaurants is not known to include the sushi ones.
 func buildCuisineGroup(selected cuisine.Cuisine) queryGroup {
-	group := queryGroup{newTextQuery(strings.ReplaceAll(string(selected), "_", " ") + " restaurant")}
+	group := queryGroup{newTermQuery(term{text: strings.ReplaceAll(string(selected), "_", " "), cuisine: selected})}
 	if placeTypes := selected.GoogleTypes(); len(placeTypes) > 1 {
 		group = append(group, newTypeQuery(placeTypes[1:]))
 	}
@@ -85,7 +93,7 @@ func listQueryGroups(query place.Query) []queryGroup {
 
 func listQueryKeys(groups []queryGroup) []string {
 	var keys []string
-	for _, query := range slices.Concat(groups...) {
+	for _, query := range slices.Concat(appendCombinedGroup(groups)...) {
 		keys = append(keys, query.key)
 	}
 	return keys
