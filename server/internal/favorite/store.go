@@ -43,17 +43,28 @@ func NewStore(db *gorm.DB) *Store {
 
 // List returns the favorites and tombstones of userID.
 func (s *Store) List(ctx context.Context, userID string) (Collection, error) {
-	var versions []Version
-	if err := selectVersions(s.db.WithContext(ctx), userID).Omit("user_id").Find(&versions).Error; err != nil {
+	rows, err := selectVersions(s.db.WithContext(ctx), userID).
+		Select("place_id, trip_label, created_at, updated_at, is_deleted").Rows()
+	if err != nil {
 		return Collection{}, fmt.Errorf("list favorites: %w", err)
 	}
+	defer rows.Close()
+
+	// Find's reflection would be the largest cost of reading thousands of rows.
 	var collection Collection
-	for _, version := range versions {
+	var version Version
+	for rows.Next() {
+		if err := rows.Scan(&version.PlaceID, &version.TripLabel, &version.CreatedAt, &version.UpdatedAt, &version.IsDeleted); err != nil {
+			return Collection{}, fmt.Errorf("scan favorite: %w", err)
+		}
 		if version.IsDeleted {
 			collection.Tombstones = append(collection.Tombstones, version)
 		} else {
 			collection.Favorites = append(collection.Favorites, version)
 		}
+	}
+	if err := rows.Err(); err != nil {
+		return Collection{}, fmt.Errorf("read favorites: %w", err)
 	}
 	return collection, nil
 }
