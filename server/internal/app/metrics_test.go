@@ -93,7 +93,7 @@ func TestSocketGaugeCountsOnlyOpenSockets(t *testing.T) {
 	server := startServer(t, nil)
 	server.OpenSocket(t)
 	require.NoError(t, server.OpenSocket(t).Close())
-	server.Log.WaitForText(t, "route=/live")
+	server.Log.WaitForText(t, "socket closed")
 
 	assert.Contains(t, scrapeMetrics(t, server), "sumac_open_sockets 1\n")
 }

@@ -52,7 +52,7 @@ func (f *routeFixture) sendRequests(t *testing.T) []int {
 	// The reply is a message or, after a fault, a close frame.
 	_, _, _ = socket.ReadMessage()
 	require.NoError(t, socket.Close())
-	f.Log.WaitForText(t, "route=/live")
+	f.Log.WaitForText(t, "socket closed")
 
 	statuses := make([]int, len(f.requests))
 	for index, request := range f.requests {

@@ -1,7 +1,6 @@
 package httpapi
 
 import (
-	"net/http"
 	"time"
 
 	"github.com/gin-gonic/gin"
@@ -14,10 +13,6 @@ func newLatencyRecorder(registry *metrics.Registry) gin.HandlerFunc {
 	return func(c *gin.Context) {
 		startedAt := time.Now()
 		c.Next()
-
-		// The duration of an upgraded request is the lifetime of its socket, not a latency.
-		if status := c.Writer.Status(); status != http.StatusSwitchingProtocols {
-			registry.RecordRequest(c.Request.Method, c.FullPath(), status, time.Since(startedAt))
-		}
+		registry.RecordRequest(c.Request.Method, c.FullPath(), c.Writer.Status(), time.Since(startedAt))
 	}
 }

@@ -10,7 +10,6 @@ import (
 	"time"
 
 	"github.com/gin-contrib/cors"
-	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
 
 	"sumac/internal/account"
@@ -75,6 +74,10 @@ func NewRouter(settings config.Config, dependencies Dependencies) (*gin.Engine, 
 	if err != nil {
 		return nil, err
 	}
+	compressResponse, err := newCompressor()
+	if err != nil {
+		return nil, err
+	}
 
 	router := gin.New()
 	// Without the fallback, a handler's context has neither the request's values nor its cancellation.
@@ -86,8 +89,8 @@ func NewRouter(settings config.Config, dependencies Dependencies) (*gin.Engine, 
 	router.Use(
 		newRequestLogger(dependencies.Logger),
 		newLatencyRecorder(dependencies.Metrics),
-		gzip.Gzip(gzip.BestSpeed, gzip.WithExcludedPathsRegexs([]string{photoPathSegment, "^" + livePath})),
 		gin.CustomRecoveryWithWriter(nil, abortWithPanic),
+		compressResponse,
 		setDefaultHeaders,
 	)
 	limitRate := newRateLimiter(settings.RateLimitPerMinute)

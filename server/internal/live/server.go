@@ -67,24 +67,31 @@ func NewServer(hub *pubsub.Hub, accounts *account.Service, limits Limits, logger
 	return server
 }
 
-// ServeSocket upgrades request and returns when the socket closes. It returns an error only if the
-// socket never opened.
+// ServeSocket upgrades request and serves the socket on a new goroutine, so that an open socket
+// does not retain the request's stack and buffers. It returns an error if the socket never opened.
 func (s *Server) ServeSocket(writer http.ResponseWriter, request *http.Request, clientAddress string) error {
 	if err := s.reserveSocket(clientAddress); err != nil {
 		return err
 	}
-	defer s.releaseSocket(clientAddress)
 	// Subscribing first means that a client misses no event after it sees the socket open.
 	subscription := s.hub.Subscribe(pubsub.ResyncTopic)
-	defer subscription.Close()
+	releaseResources := func() {
+		subscription.Close()
+		s.releaseSocket(clientAddress)
+	}
 
 	connection, err := upgrader.Upgrade(writer, request, nil)
 	if err != nil {
+		releaseResources()
 		return fmt.Errorf("%w: %w", ErrBadHandshake, err)
 	}
-	client := client{accounts: s.accounts, socket: newSocket(connection), subscription: subscription}
-	closeReason := client.runLoop(s.ctx)
-	client.socket.closeWithCode(s.resolveCloseCode(closeReason))
+	go func() {
+		client := client{accounts: s.accounts, socket: newSocket(connection), subscription: subscription}
+		closeCode := s.resolveCloseCode(client.runLoop(s.ctx))
+		client.socket.closeWithCode(closeCode)
+		releaseResources()
+		s.logger.InfoContext(s.ctx, "socket closed", "close_code", closeCode)
+	}()
 	return nil
 }
 

@@ -33,7 +33,7 @@ func TestSocketOverALimitIsRefusedUntilAnotherCloses(t *testing.T) {
 			assert.Equal(t, http.StatusTooManyRequests, status)
 
 			require.NoError(t, socket.Close())
-			server.Log.WaitForText(t, "route=/live status=101")
+			server.Log.WaitForText(t, "socket closed")
 
 			_, status = server.DialSocket(t)
 			assert.Equal(t, http.StatusSwitchingProtocols, status)

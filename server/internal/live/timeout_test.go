@@ -6,7 +6,6 @@ import (
 	"net"
 	"net/http"
 	"net/http/httptest"
-	"sync/atomic"
 	"testing"
 	"testing/synctest"
 	"time"
@@ -30,14 +29,12 @@ func (w pipeWriter) Hijack() (net.Conn, *bufio.ReadWriter, error) {
 
 // openPipeSocket serves a socket on an unbuffered in-memory connection, whose deadlines follow the
 // fake clock of synctest.
-func openPipeSocket(t *testing.T, hub *pubsub.Hub) (connection *websocket.Conn, isDropped *atomic.Bool) {
+func openPipeSocket(t *testing.T, hub *pubsub.Hub) (connection *websocket.Conn, isDropped func() bool) {
 	t.Helper()
 	server := live.NewServer(hub, nil, live.Limits{MaxSockets: 1, MaxSocketsPerAddress: 1}, slog.New(slog.DiscardHandler))
 	t.Cleanup(server.Close)
 	serverEnd, clientEnd := net.Pipe()
-	isDropped = &atomic.Bool{}
 	go func() {
-		defer isDropped.Store(true)
 		if request, err := http.ReadRequest(bufio.NewReader(serverEnd)); assert.NoError(t, err) {
 			assert.NoError(t, server.ServeSocket(pipeWriter{httptest.NewRecorder(), serverEnd}, request, "pipe"))
 		}
@@ -47,7 +44,7 @@ func openPipeSocket(t *testing.T, hub *pubsub.Hub) (connection *websocket.Conn, 
 	connection, response, err := dialer.DialContext(t.Context(), "ws://pipe/live", nil)
 	require.NoError(t, err)
 	require.NoError(t, response.Body.Close())
-	return connection, isDropped
+	return connection, func() bool { return server.CountSockets() == 0 }
 }
 
 func advanceFakeClock(duration time.Duration) {
@@ -64,7 +61,7 @@ func TestClientThatStopsReadingIsDroppedAtTheNextMessage(t *testing.T) {
 		hub.Publish(pubsub.Event{Topic: pubsub.ResyncTopic})
 		advanceFakeClock(10 * time.Second)
 
-		assert.True(t, isDropped.Load())
+		assert.True(t, isDropped())
 	})
 }
 
@@ -76,7 +73,7 @@ func TestClientThatIgnoresPingsIsDropped(t *testing.T) {
 
 		advanceFakeClock(70 * time.Second)
 
-		assert.True(t, isDropped.Load())
+		assert.True(t, isDropped())
 	})
 }
 
@@ -87,6 +84,6 @@ func TestIdleClientThatAnswersPingsStaysConnected(t *testing.T) {
 
 		advanceFakeClock(time.Hour)
 
-		assert.False(t, isDropped.Load())
+		assert.False(t, isDropped())
 	})
 }

@@ -4,6 +4,7 @@ package pubsub
 
 import (
 	"encoding/json"
+	"slices"
 	"sync"
 )
 
@@ -25,8 +26,9 @@ type Event struct {
 
 // Hub routes events to the subscriptions of one instance. It is safe for concurrent use.
 type Hub struct {
-	mutex         sync.Mutex
-	subscriptions map[Topic]map[*Subscription]struct{}
+	mutex sync.Mutex
+	// Most topics have one subscriber, for which a set would take many times the memory of a slice.
+	subscriptions map[Topic][]*Subscription
 }
 
 // Subscription receives the events of a changing set of topics.
@@ -40,7 +42,7 @@ type Subscription struct {
 
 // NewHub returns a Hub without subscriptions.
 func NewHub() *Hub {
-	return &Hub{subscriptions: map[Topic]map[*Subscription]struct{}{}}
+	return &Hub{subscriptions: map[Topic][]*Subscription{}}
 }
 
 // Subscribe returns a subscription to topics. The caller must call Close.
@@ -54,7 +56,8 @@ func (h *Hub) Subscribe(topics ...Topic) *Subscription {
 func (h *Hub) Publish(event Event) {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
-	for subscription := range h.subscriptions[event.Topic] {
+	// Closing a subscription removes it from the original slice.
+	for _, subscription := range slices.Clone(h.subscriptions[event.Topic]) {
 		select {
 		case subscription.events <- event:
 		default:
@@ -93,16 +96,15 @@ func (s *Subscription) closeLocked() {
 func (s *Subscription) setTopicsLocked(topics []Topic) {
 	subscriptions := s.hub.subscriptions
 	for _, topic := range s.topics {
-		delete(subscriptions[topic], s)
+		subscriptions[topic] = slices.DeleteFunc(subscriptions[topic], func(other *Subscription) bool { return other == s })
 		if len(subscriptions[topic]) == 0 {
 			delete(subscriptions, topic)
 		}
 	}
 	for _, topic := range topics {
-		if subscriptions[topic] == nil {
-			subscriptions[topic] = map[*Subscription]struct{}{}
+		if !slices.Contains(subscriptions[topic], s) {
+			subscriptions[topic] = append(subscriptions[topic], s)
 		}
-		subscriptions[topic][s] = struct{}{}
 	}
 	s.topics = topics
 }
