@@ -6,6 +6,7 @@ import { OfferView } from '@/lib/components/paywall/OfferView';
 import { PremiumView } from '@/lib/components/paywall/PremiumView';
 import { SignInView } from '@/lib/components/paywall/SignInView';
 import { GlowBackground, IconButton, Screen } from '@/lib/components/ui';
+import { useBackAction } from '@/lib/hooks/useBackAction';
 import { useCheckout } from '@/lib/hooks/useCheckout';
 import { usePlans } from '@/lib/hooks/usePlans';
 import { usePremium } from '@/lib/hooks/usePremium';
@@ -35,6 +36,7 @@ function PaywallContent() {
   const planSelection = usePlans();
   const checkout = useCheckout();
   const { deferredAction } = checkout;
+  useBackAction(deferredAction !== null, checkout.cancelDeferredAction);
 
   // First, because signing in can bring back a stored entitlement before the action has resumed.
   if (deferredAction) {

@@ -1,4 +1,5 @@
 import { act } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { AppState } from 'react-native';
 
 import { DeviceMapView } from '@/lib/services/map/DeviceMapView';
@@ -8,6 +9,7 @@ import { SERVER_URL } from './server';
 
 let isOnline;
 let connectivityListener;
+let backListener;
 
 /** The device services of the current test. Change a mock before or after `renderApp`. */
 export const services = {};
@@ -18,6 +20,12 @@ beforeEach(() => {
   AppState.addEventListener.mockClear();
   Object.assign(services, {
     serverUrl: SERVER_URL,
+    backButton: {
+      interceptPresses(listener) {
+        backListener = listener;
+        return () => (backListener = undefined);
+      },
+    },
     billing: {
       getPlans: jest.fn().mockResolvedValue(PLANS),
       purchase: jest.fn(),
@@ -55,6 +63,7 @@ beforeEach(() => {
       pickPhoto: jest.fn().mockResolvedValue({ uri: 'file:///menu.jpg', file: 'menu.jpg' }),
       openSettings: jest.fn(),
     },
+    screenReader: { isEnabled: jest.fn().mockResolvedValue(false), announceMessage: jest.fn() },
     MapView: DeviceMapView,
   });
 });
@@ -71,4 +80,9 @@ export async function returnToForeground() {
       AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state));
     });
   }
+}
+
+/** Presses Android's Back button. */
+export function pressSystemBack() {
+  return act(async () => (backListener ?? router.back)());
 }

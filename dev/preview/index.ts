@@ -16,6 +16,7 @@ registerApp(
   {
     // The browser tests store the address of their own server under this key.
     serverUrl: localStorage.getItem('dev.serverUrl') ?? getDevServerUrl(window.location.href),
+    backButton: { interceptPresses: () => () => {} },
     billing: sandboxBilling,
     connectivity: browserConnectivity,
     haptics: { playImpact: async () => {}, playSuccess: async () => {} },
@@ -24,6 +25,7 @@ registerApp(
     localization: browserLocalization,
     location: browserLocation,
     photoPicker: browserPhotoPicker,
+    screenReader: { isEnabled: async () => false, announceMessage: () => {} },
     tokenStorage: browserTokenStorage,
     MapView: PreviewMapView,
   },

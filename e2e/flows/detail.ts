@@ -39,6 +39,12 @@ export function swipeToNextPhoto(page) {
   return moveTouches(page, (progress) => [320 - 240 * progress], { shouldRelease: true });
 }
 
+/** Drags the photos by `distance`, and drifts back a little before the release. */
+export function dragPhotos(page, distance) {
+  const getPositions = (progress) => [340 - distance * Math.min(1, 4 * progress) + 10 * progress];
+  return moveTouches(page, getPositions, { shouldRelease: true });
+}
+
 /** Spreads two fingers and keeps them down. */
 export function startPinch(page) {
   const getPositions = (progress) => [165 - 130 * progress, 225 + 130 * progress];

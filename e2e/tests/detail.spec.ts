@@ -1,5 +1,5 @@
 import { getControl, pressControl } from '../flows/controls';
-import { openFirstPlace, startPinch, swipeToNextPhoto } from '../flows/detail';
+import { dragPhotos, openFirstPlace, startPinch, swipeToNextPhoto } from '../flows/detail';
 import { openExplore } from '../flows/explore';
 import { SERVER_URL } from '../support/addresses';
 import { expect, test } from '../support/test';
@@ -52,6 +52,11 @@ test.describe('photos', () => {
 
     await swipeToNextPhoto(page);
     await expect(secondPhoto).toBeInViewport({ ratio: 0.99 });
+  });
+
+  test('a drag that stops past halfway turns the page', async ({ page }) => {
+    await dragPhotos(page, 280);
+    await expect(page.getByText('2 / 2')).toBeVisible();
   });
 
   test('a tap opens the viewer at the photo that was swiped to', async ({ page }) => {

@@ -1,5 +1,6 @@
 import { type ComponentType, createContext, use } from 'react';
 
+import type { BackButtonService } from './backButton';
 import type { Billing } from './billing';
 import type { Connectivity } from './connectivity';
 import type { Haptics } from './haptics';
@@ -9,11 +10,13 @@ import type { Localization } from './localization';
 import type { LocationService } from './location';
 import type { MapViewProps } from './map/types';
 import type { PhotoPicker } from './photoPicker';
+import type { ScreenReader } from './screenReader';
 import type { TokenStorage } from './tokenStorage';
 
 /** Everything that depends on the device or the deployment. The entry point provides it. */
 export interface Services {
   serverUrl: string;
+  backButton: BackButtonService;
   billing: Billing;
   connectivity: Connectivity;
   haptics: Haptics;
@@ -22,6 +25,7 @@ export interface Services {
   localization: Localization;
   location: LocationService;
   photoPicker: PhotoPicker;
+  screenReader: ScreenReader;
   tokenStorage: TokenStorage;
   /** Fills its parent. */
   MapView: ComponentType<MapViewProps>;

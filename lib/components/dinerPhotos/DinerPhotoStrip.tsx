@@ -7,6 +7,7 @@ import type { DinerPhoto } from '@/lib/api/schema';
 import { Button, Card, Icon, Text, Touchable } from '@/lib/components/ui';
 import { formatDate } from '@/lib/i18n/format';
 import { PHOTO_KIND_ICONS } from '@/lib/theme/icons';
+import { PHOTO_FADE_MS } from '@/lib/theme/motion';
 import { openDinerPhotos, openPlaceSheet } from '@/lib/utils/navigation';
 
 const THUMBNAIL_WIDTH = 136;
@@ -65,6 +66,7 @@ function Thumbnail({ photo, onPress }: { photo: DinerPhoto; onPress: () => void 
           <Image
             source={resolveServerUrl(photo.url)}
             cachePolicy="memory-disk"
+            transition={PHOTO_FADE_MS}
             style={StyleSheet.absoluteFill}
           />
         </View>

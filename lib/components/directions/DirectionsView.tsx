@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Place, TravelMode } from '@/lib/api/schema';
+import { useBackAction } from '@/lib/hooks/useBackAction';
 import { useRoute } from '@/lib/hooks/useRoute';
 
 import { ModeToggle } from './ModeToggle';
@@ -35,6 +36,7 @@ export function DirectionsView({ place, initialMode }: DirectionsViewProps) {
   const [isExpansionRequested, setIsExpansionRequested] = useState(false);
   const isExpandable = Boolean(state.route?.steps.length);
   const isExpanded = isExpandable && isExpansionRequested;
+  useBackAction(isExpanded, () => setIsExpansionRequested(false));
 
   return (
     <View className="flex-1 bg-background">

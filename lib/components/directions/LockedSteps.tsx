@@ -14,6 +14,7 @@ export function LockedSteps({ place, stepCount }: { place: Place; stepCount: num
     <Card>
       <Touchable onPress={openPaywall}>
         <StepRow
+          accessible={false}
           icon="lock"
           title={t('directions.locked.title', { count: stepCount, name: place.name })}
           subtitle={t('directions.locked.message')}

@@ -15,11 +15,13 @@ export const FavoriteRow = memo(function FavoriteRow({ placeId }: { placeId: str
   const { t } = useTranslation();
   const savedPlace = useSavedPlacesStore((state) => state[placeId]);
   const name = savedPlace?.place?.name ?? t('favorites.unnamedPlace');
+  const removeLabel = t('favorites.remove');
   const handleRemove = () => removePlace(placeId, name);
   const actionProps: AccessibilityActionProps = {
-    accessibilityActions: [{ name: 'remove', label: t('favorites.remove') }],
+    // VoiceOver speaks an action's name, and TalkBack its label.
+    accessibilityActions: [{ name: removeLabel, label: removeLabel }],
     onAccessibilityAction: ({ nativeEvent }) => {
-      if (nativeEvent.actionName === 'remove') handleRemove();
+      if (nativeEvent.actionName === removeLabel) handleRemove();
     },
   };
 

@@ -3,6 +3,7 @@ import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import type { Place } from '@/lib/api/schema';
 import { IconButton } from '@/lib/components/ui';
+import { useBackAction } from '@/lib/hooks/useBackAction';
 import type { MapCamera, MapViewProps } from '@/lib/services/map/types';
 import { useServices } from '@/lib/services/services';
 import { useLocationStore } from '@/lib/stores/locationStore';
@@ -47,6 +48,7 @@ export function PlaceMap({
 
   const selectPlace = useCallback((place: Place) => setSelectedIds([place.placeId]), []);
   const clearSelection = () => setSelectedIds([]);
+  useBackAction(firstPlace !== undefined, clearSelection);
   // A place that a filter removed must not come back selected.
   if (selectedIds.length > 0 && !firstPlace) clearSelection();
 

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type AccessibilityActionEvent, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -12,6 +12,7 @@ import { openPaywall } from '@/lib/utils/navigation';
 
 import { LockedPhotos } from './LockedPhotos';
 import { getPhotoPages, LOCKED_PAGE } from './photoPages';
+import { usePageSnapping } from './usePageSnapping';
 
 const MAX_TAP_DISTANCE = 8;
 const SWIPE_THRESHOLD = 10;
@@ -46,8 +47,7 @@ export function PhotoPager({
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const carouselRef = useRef<CarouselRef>(null);
-  // The provider bills each photo, so neighbours load only once the user starts paging.
-  const [hasPaged, setHasPaged] = useState(false);
+  const { hasPaged, snapProps } = usePageSnapping(index);
   const pages = getPhotoPages(urls, lockedCount);
   const isLockedPage = pages[index] === LOCKED_PAGE;
   const spokenPage = isLockedPage
@@ -87,6 +87,7 @@ export function PhotoPager({
           ref={carouselRef}
           data={pages}
           defaultIndex={index}
+          // The provider bills each photo, so neighbours load only once the user starts paging.
           renderWindowSize={hasPaged ? 2 : 1}
           overscrollEnabled={false}
           style={{ width, height }}
@@ -94,8 +95,8 @@ export function PhotoPager({
             item === LOCKED_PAGE ? <LockedPhotos count={lockedCount} /> : renderPhoto(item)
           }
           onConfigurePanGesture={configurePanGesture}
-          onScrollStart={() => setHasPaged(true)}
           onSnapToItem={onIndexChange}
+          {...snapProps}
         />
       </View>
     </GestureDetector>

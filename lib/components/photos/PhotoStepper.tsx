@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, IconButton, Text } from '@/lib/components/ui';
-import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
+import { useServices } from '@/lib/services/services';
 import type { IconName } from '@/lib/theme/icons';
 
 interface PhotoStepperProps {
@@ -16,10 +16,18 @@ interface PhotoStepperProps {
 /** The counter between two buttons, which page for those who cannot swipe. */
 export function PhotoStepper({ index, photoCount, pageCount, onIndexChange }: PhotoStepperProps) {
   const { t } = useTranslation();
-  const values = { position: index + 1, photoCount };
-  const spokenPosition = t('photos.position', values);
+  const { screenReader } = useServices();
   const isLockedPage = index >= photoCount;
-  useAnnouncement(isLockedPage ? t('photos.unlock') : spokenPosition);
+  const describePage = (pageIndex: number) =>
+    pageIndex < photoCount
+      ? t('photos.position', { position: pageIndex + 1, photoCount })
+      : t('photos.unlock');
+
+  // Only the buttons announce the page, because the pager speaks its own value.
+  function showPage(targetIndex: number) {
+    onIndexChange(targetIndex);
+    screenReader.announceMessage(describePage(targetIndex));
+  }
 
   function renderButton(icon: IconName, label: string, targetIndex: number) {
     const isDisabled = targetIndex < 0 || targetIndex >= pageCount;
@@ -30,7 +38,7 @@ export function PhotoStepper({ index, photoCount, pageCount, onIndexChange }: Ph
         color="white"
         disabled={isDisabled}
         className={isDisabled ? 'opacity-30' : undefined}
-        onPress={() => onIndexChange(targetIndex)}
+        onPress={() => showPage(targetIndex)}
       />
     );
   }
@@ -41,8 +49,8 @@ export function PhotoStepper({ index, photoCount, pageCount, onIndexChange }: Ph
       {isLockedPage ? (
         <Icon name="lock" color="white" />
       ) : (
-        <Text variant="bodyStrong" color="white" aria-label={spokenPosition}>
-          {t('photos.counter', values)}
+        <Text variant="bodyStrong" color="white" aria-label={describePage(index)}>
+          {t('photos.counter', { position: index + 1, photoCount })}
         </Text>
       )}
       {renderButton('chevron-right', t('photos.next'), index + 1)}

@@ -7,6 +7,7 @@ import Animated from 'react-native-reanimated';
 
 import { resolveServerUrl } from '@/lib/api/client';
 import { Icon, Spinner, Text } from '@/lib/components/ui';
+import { PHOTO_FADE_MS } from '@/lib/theme/motion';
 
 import { usePinchZoom } from './usePinchZoom';
 
@@ -36,6 +37,7 @@ export function ZoomablePhoto({ url }: { url: string }) {
             source={resolveServerUrl(url)}
             contentFit="contain"
             cachePolicy="memory-disk"
+            transition={PHOTO_FADE_MS}
             // Zooming needs the full resolution.
             allowDownscaling={false}
             style={StyleSheet.absoluteFill}

@@ -6,6 +6,9 @@ import { Card, Touchable } from '@/lib/components/ui';
 import { useWatchedPlaces } from '@/lib/stores/watchedPlacesStore';
 import { openPlace } from '@/lib/utils/navigation';
 
+/** A touch that becomes a scroll within this time shows no press feedback. */
+const PRESS_DELAY_MS = 80;
+
 export type AccessibilityActionProps = Pick<
   AccessibilityProps,
   'accessibilityActions' | 'onAccessibilityAction'
@@ -40,7 +43,11 @@ export function PlaceCardFrame({
 
   return (
     <View testID={testID}>
-      <Touchable onPress={() => !isPressIgnored && openPlace(place.placeId)} {...actionProps}>
+      <Touchable
+        unstable_pressDelay={PRESS_DELAY_MS}
+        onPress={() => !isPressIgnored && openPlace(place.placeId)}
+        {...actionProps}
+      >
         <Card>{children}</Card>
       </Touchable>
       {controls}

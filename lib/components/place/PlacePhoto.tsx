@@ -6,8 +6,7 @@ import { resolveServerUrl } from '@/lib/api/client';
 import type { Place } from '@/lib/api/schema';
 import { Icon } from '@/lib/components/ui';
 import { CUISINE_STYLES } from '@/lib/theme/cuisineStyles';
-
-const FADE_MS = 200;
+import { PHOTO_FADE_MS } from '@/lib/theme/motion';
 
 interface PlacePhotoProps {
   cuisine: Place['cuisine'];
@@ -40,7 +39,7 @@ export function PlacePhoto({ cuisine, url, iconSize = 52, className }: PlacePhot
           source={resolveServerUrl(url)}
           recyclingKey={url}
           cachePolicy="memory-disk"
-          transition={FADE_MS}
+          transition={PHOTO_FADE_MS}
           style={StyleSheet.absoluteFill}
         />
       ) : null}

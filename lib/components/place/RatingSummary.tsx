@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Icon, Text } from '@/lib/components/ui';
+import { Icon, Text, UNSPOKEN_TEXT_PROPS } from '@/lib/components/ui';
 
 interface RatingSummaryProps {
   rating: string;
@@ -18,7 +18,7 @@ export function RatingSummary({ rating, caption, spokenLabel }: RatingSummaryPro
       </Text>
       {caption ? (
         <Text
-          aria-hidden
+          {...UNSPOKEN_TEXT_PROPS}
           variant="small"
           color="muted"
           className="shrink"

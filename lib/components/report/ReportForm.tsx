@@ -1,12 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { MAX_REPORT_NOTE_LENGTH, submitReport } from '@/lib/api/reports';
 import type { Report, ReportReason } from '@/lib/api/schema';
 import { SheetForm } from '@/lib/components/forms/SheetForm';
 import { Text, TextField } from '@/lib/components/ui';
 import { useFormExit } from '@/lib/hooks/useFormExit';
+import { useKeyboardHeight } from '@/lib/hooks/useKeyboardHeight';
 import { countCharacters } from '@/lib/utils/text';
 
 import { ReasonPicker } from './ReasonPicker';
@@ -24,6 +26,13 @@ export function ReportForm({ placeId, photoId }: Pick<Report, 'placeId' | 'photo
   // A moderator cannot act on "wrong information" alone.
   const isNoteRequired = reason === 'wrong_information';
   const isNoteMissing = isNoteRequired && note === '';
+  const scrollRef = useRef<ScrollView>(null);
+  const keyboardHeight = useKeyboardHeight();
+
+  // iOS does not scroll a multiline field into the space that the keyboard leaves.
+  useEffect(() => {
+    if (keyboardHeight > 0) scrollRef.current?.scrollToEnd();
+  }, [keyboardHeight, text]);
 
   function validateForm(): Report | null {
     setIsValidated(true);
@@ -41,6 +50,7 @@ export function ReportForm({ placeId, photoId }: Pick<Report, 'placeId' | 'photo
       name="report"
       exit={exit}
       request={request}
+      scrollRef={scrollRef}
       validateForm={validateForm}
       onSubmit={(report) =>
         request.mutate(report, { onSuccess: () => exit.closeWithToast(t('report.sent')) })

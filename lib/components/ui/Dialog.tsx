@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Button } from './Button';
+import { DialogWindow } from './DialogWindow';
 import { Text } from './Text';
 
 interface DialogProps {
@@ -30,16 +31,10 @@ export function Dialog({
   children,
 }: DialogProps) {
   const { t } = useTranslation();
+  if (!isVisible) return null;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      visible={isVisible}
-      animationType="fade"
-      onRequestClose={onCancel}
-    >
+    <DialogWindow onRequestClose={onCancel}>
       <View className="flex-1 items-center justify-center bg-backdrop py-16">
         <ScrollView
           role="alertdialog"
@@ -63,6 +58,6 @@ export function Dialog({
           <Button variant="secondary" label={t('common.cancel')} onPress={onCancel} />
         </ScrollView>
       </View>
-    </Modal>
+    </DialogWindow>
   );
 }

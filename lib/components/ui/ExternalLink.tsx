@@ -15,7 +15,12 @@ interface ExternalLinkProps {
 
 export function ExternalLink({ url, children }: ExternalLinkProps) {
   const openUrl = useOpenUrl();
-  if (!url) return <View className={TARGET_CLASSES}>{children}</View>;
+  if (!url)
+    return (
+      <View accessible className={TARGET_CLASSES}>
+        {children}
+      </View>
+    );
 
   return (
     <Touchable role="link" className={TARGET_CLASSES} onPress={() => openUrl(url)}>

@@ -6,6 +6,8 @@ import type { ColorToken } from '@/lib/theme/colors';
 import { DIRECTIONAL_ICONS, type IconName } from '@/lib/theme/icons';
 import { useColors } from '@/lib/theme/useColors';
 
+import { UNSPOKEN_TEXT_PROPS } from './Text';
+
 interface IconProps {
   name: IconName;
   size?: number;
@@ -19,7 +21,7 @@ export function Icon({ name, size = 20, color = 'foreground' }: IconProps) {
 
   return (
     <MaterialCommunityIcons
-      aria-hidden
+      {...UNSPOKEN_TEXT_PROPS}
       name={name}
       size={size}
       color={colors[color]}

@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 
+import { KeyboardFrame } from './KeyboardFrame';
 import { NavigationBar } from './NavigationBar';
 import { Screen } from './Screen';
 import { TextField } from './TextField';
@@ -13,7 +14,7 @@ interface SearchScreenProps extends ComponentProps<typeof TextField> {
 /** A focused search field, with `children` in the space between it and the keyboard. */
 export function SearchScreen({ title, children, ...fieldProps }: SearchScreenProps) {
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <KeyboardFrame>
       <Screen>
         <NavigationBar title={title} />
         <View className="px-gutter pb-4">
@@ -27,6 +28,6 @@ export function SearchScreen({ title, children, ...fieldProps }: SearchScreenPro
         </View>
         {children}
       </Screen>
-    </KeyboardAvoidingView>
+    </KeyboardFrame>
   );
 }

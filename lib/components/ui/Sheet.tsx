@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/lib/utils/navigation';
 
 import { IconButton } from './IconButton';
+import { KeyboardFrame } from './KeyboardFrame';
 import { Text } from './Text';
 import { useSheetMotion } from './useSheetMotion';
 import { useSinglePress } from './useSinglePress';
@@ -37,10 +38,7 @@ export function Sheet({ title, subtitle, children }: SheetProps) {
         className="absolute inset-0 bg-backdrop"
         onPress={handleBackdropPress}
       />
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.frame, { paddingTop: insets.top + 24 }]}
-      >
+      <KeyboardFrame style={[styles.frame, { paddingTop: insets.top + 24 }]}>
         <Animated.View style={[styles.panel, animatedStyle]}>
           <View
             aria-modal
@@ -74,12 +72,12 @@ export function Sheet({ title, subtitle, children }: SheetProps) {
             {children}
           </View>
         </Animated.View>
-      </KeyboardAvoidingView>
+      </KeyboardFrame>
     </GestureHandlerRootView>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  frame: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
   panel: { flexShrink: 1, alignItems: 'center', pointerEvents: 'box-none' },
 });

@@ -31,6 +31,9 @@ export type TextColor = NonNullable<TextProps['color']>;
 
 export const MAX_FONT_SCALE = 2;
 
+/** iOS names a button after all the text in it, hidden or not, and ignores an empty label. */
+export const UNSPOKEN_TEXT_PROPS = { 'aria-hidden': true, 'aria-label': ' ' };
+
 export function Text({
   variant = 'body',
   language = getLanguage(),

@@ -31,7 +31,7 @@ export { SegmentedControl } from './SegmentedControl';
 export { Sheet, SHEET_ROUTE_OPTIONS } from './Sheet';
 export { Skeleton, SkeletonBlock } from './Skeleton';
 export { Spinner } from './Spinner';
-export { Text, type TextColor } from './Text';
+export { Text, type TextColor, UNSPOKEN_TEXT_PROPS } from './Text';
 export { TextField } from './TextField';
 export { ToastHost } from './ToastHost';
 export { type Tone, TONES } from './tones';

@@ -1,0 +1,1 @@
+export const PHOTO_FADE_MS = 200;
