@@ -7,6 +7,7 @@ import (
 	"sumac/internal/apigen"
 	"sumac/internal/city"
 	"sumac/internal/googlemaps"
+	"sumac/internal/sliceutil"
 )
 
 // SuggestCities handles GET /cities/suggestions.
@@ -22,7 +23,7 @@ func (h *handler) SuggestCities(
 	if err != nil {
 		return nil, err
 	}
-	return apigen.SuggestCities200JSONResponse{Suggestions: mapSlice(suggestions, buildCitySuggestion)}, nil
+	return apigen.SuggestCities200JSONResponse{Suggestions: sliceutil.Map(suggestions, buildCitySuggestion)}, nil
 }
 
 // GetCityCenter handles GET /cities/{cityId}.

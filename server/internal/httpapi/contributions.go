@@ -9,6 +9,7 @@ import (
 	"sumac/internal/contribution"
 	"sumac/internal/diet"
 	"sumac/internal/place"
+	"sumac/internal/sliceutil"
 )
 
 // CastVotes handles POST /places/{placeId}/votes.
@@ -26,7 +27,7 @@ func (h *handler) CastVotes(
 	if result.HasChanged {
 		h.notifyWatchers(result.Card)
 	}
-	return apigen.CastVotes200JSONResponse{DietTags: mapSlice(result.Card.DietTags(), buildDietTag)}, nil
+	return apigen.CastVotes200JSONResponse{DietTags: sliceutil.Map(result.Card.DietTags(), buildDietTag)}, nil
 }
 
 // RatePlace handles POST /places/{placeId}/rating.
@@ -54,7 +55,7 @@ func (h *handler) GetContribution(
 		return nil, err
 	}
 	return apigen.GetContribution200JSONResponse{
-		Votes:     mapSlice(stored.Votes, buildVoteResponse),
+		Votes:     sliceutil.Map(stored.Votes, buildVoteResponse),
 		Stars:     omitZero(stored.Stars),
 		UpdatedAt: omitZero(stored.UpdatedAt),
 	}, nil
@@ -64,7 +65,7 @@ func (h *handler) notifyWatchers(card place.Card) {
 	h.Notifier.NotifyWatchers(apigen.PlaceChangedMessage{
 		Type:             apigen.PlaceChangedMessageTypePlaceChanged,
 		PlaceID:          card.ID,
-		DietTags:         mapSlice(card.DietTags(), buildDietTag),
+		DietTags:         sliceutil.Map(card.DietTags(), buildDietTag),
 		DinerRating:      card.DinerSummary.ComputeRating(),
 		DinerRatingCount: card.DinerSummary.RatingCount,
 	}, card.DinerSummary.Revision)

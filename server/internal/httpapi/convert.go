@@ -1,19 +1,14 @@
 package httpapi
 
-import "time"
+import (
+	"time"
 
-// mapSlice converts each item. The result is never nil, because a nil slice is sent as null.
-func mapSlice[From, To any](items []From, convert func(From) To) []To {
-	converted := make([]To, len(items))
-	for index, item := range items {
-		converted[index] = convert(item)
-	}
-	return converted
-}
+	"sumac/internal/sliceutil"
+)
 
 // convertStrings converts between string types, such as a domain enum and the API's.
 func convertStrings[To, From ~string](items []From) []To {
-	return mapSlice(items, func(item From) To { return To(item) })
+	return sliceutil.Map(items, func(item From) To { return To(item) })
 }
 
 // normalizeTimestamp returns instant in UTC and in whole milliseconds, the precision of the app.

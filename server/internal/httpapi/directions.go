@@ -7,6 +7,7 @@ import (
 	"sumac/internal/apigen"
 	"sumac/internal/geo"
 	"sumac/internal/googlemaps"
+	"sumac/internal/sliceutil"
 )
 
 var travelModes = map[apigen.TravelMode]googlemaps.TravelMode{
@@ -35,7 +36,7 @@ func (h *handler) GetDirections(
 		DistanceM:       route.DistanceM,
 		Polyline:        route.Polyline,
 		StepCount:       route.StepCount,
-		Steps:           mapSlice(route.Steps, buildRouteStep),
+		Steps:           sliceutil.Map(route.Steps, buildRouteStep),
 		Warnings:        append([]string{}, route.Warnings...),
 	}}, nil
 }

@@ -6,6 +6,7 @@ import (
 
 	"sumac/internal/apigen"
 	"sumac/internal/favorite"
+	"sumac/internal/sliceutil"
 )
 
 // ListFavorites handles GET /me/favorites.
@@ -75,7 +76,7 @@ func parseFavoriteChanges(changes []apigen.FavoriteChange) ([]favorite.Version, 
 
 func buildFavoritesResponse(collection favorite.Collection) apigen.CurrentFavoritesJSONResponse {
 	return apigen.CurrentFavoritesJSONResponse{
-		Favorites: mapSlice(collection.Favorites, func(version favorite.Version) apigen.Favorite {
+		Favorites: sliceutil.Map(collection.Favorites, func(version favorite.Version) apigen.Favorite {
 			return apigen.Favorite{
 				PlaceID:   version.PlaceID,
 				TripLabel: omitZero(version.TripLabel),
@@ -83,7 +84,7 @@ func buildFavoritesResponse(collection favorite.Collection) apigen.CurrentFavori
 				UpdatedAt: normalizeTimestamp(version.UpdatedAt),
 			}
 		}),
-		Tombstones: mapSlice(collection.Tombstones, func(version favorite.Version) apigen.FavoriteTombstone {
+		Tombstones: sliceutil.Map(collection.Tombstones, func(version favorite.Version) apigen.FavoriteTombstone {
 			return apigen.FavoriteTombstone{PlaceID: version.PlaceID, UpdatedAt: normalizeTimestamp(version.UpdatedAt)}
 		}),
 	}

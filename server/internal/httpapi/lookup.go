@@ -5,6 +5,7 @@ import (
 
 	"sumac/internal/apigen"
 	"sumac/internal/place"
+	"sumac/internal/sliceutil"
 )
 
 // LookUpPlaces handles POST /places/lookup.
@@ -16,8 +17,9 @@ func (h *handler) LookUpPlaces(
 		return nil, err
 	}
 	now := h.Now()
+	buildPlace := func(card place.Card) apigen.Place { return h.buildPlaceResponse(card, now) }
 	return apigen.LookUpPlaces200JSONResponse{
-		Places:          mapSlice(lookup.Cards, func(card place.Card) apigen.Place { return h.buildPlaceResponse(card, now) }),
+		Places:          sliceutil.Map(lookup.Cards, buildPlace),
 		RetiredPlaceIds: convertStrings[apigen.PlaceID](lookup.RetiredIDs),
 		PendingPlaceIds: convertStrings[apigen.PlaceID](lookup.PendingIDs),
 	}, nil

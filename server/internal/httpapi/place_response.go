@@ -7,6 +7,7 @@ import (
 	"sumac/internal/diet"
 	"sumac/internal/hours"
 	"sumac/internal/place"
+	"sumac/internal/sliceutil"
 )
 
 // buildPlaceResponse is the one mapping from a card to the API's Place. Its hours count from now.
@@ -26,8 +27,8 @@ func (h *handler) buildPlaceResponse(card place.Card, now time.Time) apigen.Plac
 		RatingCount:      card.RatingCount,
 		DinerRating:      card.DinerSummary.ComputeRating(),
 		DinerRatingCount: card.DinerSummary.RatingCount,
-		DietTags:         mapSlice(card.DietTags(), buildDietTag),
-		OpenIntervals:    mapSlice(availability.OpenIntervals, buildOpenInterval),
+		DietTags:         sliceutil.Map(card.DietTags(), buildDietTag),
+		OpenIntervals:    sliceutil.Map(availability.OpenIntervals, buildOpenInterval),
 		IsAlwaysOpen:     availability.IsAlwaysOpen,
 		HoursValidUntil:  availability.ValidUntil,
 		UtcOffsetMinutes: availability.UTCOffsetMinutes,
@@ -40,7 +41,7 @@ func (h *handler) buildPlaceResponse(card place.Card, now time.Time) apigen.Plac
 
 func (h *handler) buildNearbyPlaces(matches []place.Match) []apigen.NearbyPlace {
 	now := h.Now()
-	return mapSlice(matches, func(match place.Match) apigen.NearbyPlace {
+	return sliceutil.Map(matches, func(match place.Match) apigen.NearbyPlace {
 		return apigen.NearbyPlace{Place: h.buildPlaceResponse(match.Card, now), DistanceM: match.DistanceM}
 	})
 }

@@ -7,6 +7,7 @@ import (
 	"sumac/internal/hours"
 	"sumac/internal/place"
 	"sumac/internal/review"
+	"sumac/internal/sliceutil"
 	"sumac/internal/tier"
 )
 
@@ -30,11 +31,11 @@ func (h *handler) GetPlace(
 		Place:             h.buildPlaceResponse(source.Card, h.Now()),
 		Photos:            h.buildPhotos(source.ID, photos),
 		LockedPhotoCount:  lockedPhotoCount,
-		DinerPhotos:       mapSlice(dinerPhotos, buildDinerPhoto),
-		Reviews:           mapSlice(reviews, buildReview),
+		DinerPhotos:       sliceutil.Map(dinerPhotos, buildDinerPhoto),
+		Reviews:           sliceutil.Map(reviews, buildReview),
 		LockedReviewCount: lockedReviewCount,
-		WeeklyHours:       mapSlice(source.Hours.ListWeeklyHours(), buildDayHours),
-		Attributions:      mapSlice(source.Attributions, buildAttribution),
+		WeeklyHours:       sliceutil.Map(source.Hours.ListWeeklyHours(), buildDayHours),
+		Attributions:      sliceutil.Map(source.Attributions, buildAttribution),
 		Summary:           omitZero(source.Summary),
 		PriceLevel:        omitZero(source.PriceLevel),
 		PhoneNumber:       omitZero(source.PhoneNumber),
@@ -48,7 +49,7 @@ func (h *handler) buildPhotos(placeID string, photos []place.Photo) []apigen.Pho
 	for index, source := range photos {
 		responses[index] = apigen.Photo{
 			URL:           h.PhotoSigner.SignURL(placeID, index),
-			Authors:       mapSlice(source.Authors, buildAttribution),
+			Authors:       sliceutil.Map(source.Authors, buildAttribution),
 			GoogleMapsURL: omitZero(source.GoogleMapsURL),
 			FlagURL:       omitZero(source.FlagURL),
 		}
@@ -74,7 +75,7 @@ func buildDayHours(day hours.DayHours) apigen.DayHours {
 	return apigen.DayHours{
 		Weekday:      int(day.Weekday),
 		IsOpenAllDay: day.IsOpenAllDay,
-		Periods: mapSlice(day.Periods, func(period hours.DayPeriod) apigen.HoursPeriod {
+		Periods: sliceutil.Map(day.Periods, func(period hours.DayPeriod) apigen.HoursPeriod {
 			return apigen.HoursPeriod{OpensAt: period.OpensAt, ClosesAt: period.ClosesAt}
 		}),
 	}
