@@ -42,7 +42,7 @@ func TestEveryRouteThatFailsInADatabaseOutageIsUnavailable(t *testing.T) {
 	assert.Contains(t, statuses, http.StatusServiceUnavailable)
 }
 
-func TestStalledDatabaseDoesNotHoldARequest(t *testing.T) {
+func TestStalledDatabaseDoesNotBlockARequest(t *testing.T) {
 	server, proxy := startBehindDatabaseProxy(t)
 	phone := server.SignIn(t, "diner")
 	proxy.SetMode(faultproxy.Stalled)

@@ -40,19 +40,6 @@ func TestShutdownLetsAnActiveRequestFinish(t *testing.T) {
 	assert.NoError(t, group.Wait())
 }
 
-func TestShutdownClosesSocketsAndRefusesNewOnes(t *testing.T) {
-	server := apitest.StartServer(t, apitest.Options{})
-	socket := server.OpenSocket(t)
-	ctx, startShutdown := context.WithCancel(t.Context())
-
-	startShutdown()
-	require.NoError(t, server.App.ListenAndServe(ctx, "127.0.0.1:0"))
-
-	socket.RequireClose(t, websocket.CloseGoingAway)
-	_, status := server.DialSocket(t)
-	assert.Equal(t, http.StatusServiceUnavailable, status)
-}
-
 // notifyingListener signals the start of a shutdown, which closes the listener first.
 type notifyingListener struct {
 	net.Listener
@@ -62,4 +49,31 @@ type notifyingListener struct {
 func (l notifyingListener) Close() error {
 	close(l.closed)
 	return l.Listener.Close()
+}
+
+func serveAndShutDown(t *testing.T, server *apitest.Server) {
+	t.Helper()
+	ctx, startShutdown := context.WithCancel(t.Context())
+	startShutdown()
+	require.NoError(t, server.App.ListenAndServe(ctx, "127.0.0.1:0"))
+}
+
+func TestShutdownClosesOpenSockets(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t, apitest.Options{})
+	socket := server.OpenSocket(t)
+
+	serveAndShutDown(t, server)
+
+	socket.RequireClose(t, websocket.CloseGoingAway)
+}
+
+func TestSocketIsRefusedAfterShutdown(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t, apitest.Options{})
+	serveAndShutDown(t, server)
+
+	_, status := server.DialSocket(t)
+
+	assert.Equal(t, http.StatusServiceUnavailable, status)
 }

@@ -49,7 +49,7 @@ func TestProductionVerifierRefusesASandboxReceipt(t *testing.T) {
 	requireReceiptRefusal(t, startWithVerifier(t, billing.RejectingVerifier{}), apitest.BuildReceipt("yearly"))
 }
 
-func TestStoreOutageDoesNotReadAsARefusedReceipt(t *testing.T) {
+func TestStoreOutageIsNotReportedAsARefusedReceipt(t *testing.T) {
 	phone := startWithVerifier(t, &fakeVerifier{err: errors.New("store timed out")})
 
 	response := phone.Send(t, http.MethodPost, "/me/purchases", `{"receipt": "receipt"}`)

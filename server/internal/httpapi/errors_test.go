@@ -13,7 +13,7 @@ import (
 	"sumac/internal/apigen"
 )
 
-func TestProviderFailureNeverReadsAsNotFound(t *testing.T) {
+func TestProviderFailureIsNeverReportedAsNotFound(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServerWithPlace(t)
 
@@ -29,7 +29,7 @@ func TestProviderFailureNeverReadsAsNotFound(t *testing.T) {
 	}
 }
 
-func TestWrongProviderKeyNeverReadsAsNotFound(t *testing.T) {
+func TestWrongProviderKeyIsNeverReportedAsNotFound(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t, apitest.Options{Environment: map[string]string{"GOOGLE_MAPS_API_KEY": "wrong"}})
 

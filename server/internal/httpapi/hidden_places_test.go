@@ -33,7 +33,7 @@ func TestHiddenPlaceLeavesSearchAndFind(t *testing.T) {
 	assert.Empty(t, findIDsByName(t, server, "zaatar"))
 }
 
-func TestHiddenPlaceReadsAsClosedAfterItIsFetchedAgain(t *testing.T) {
+func TestHiddenPlaceIsReportedAsClosedAfterItIsFetchedAgain(t *testing.T) {
 	server := startWithHiddenPlace(t)
 
 	purgeCache(t, server)

@@ -34,7 +34,7 @@ func TestSignOutClosesASocketOnAnotherInstance(t *testing.T) {
 	socket.RequireClose(t, closeUnauthorized)
 }
 
-func TestSocketIsToldToResyncAfterARedisOutage(t *testing.T) {
+func TestSocketReceivesAResyncAfterARedisOutage(t *testing.T) {
 	server := startEmptyServer(t)
 	socket := server.OpenSocket(t)
 

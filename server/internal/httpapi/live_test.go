@@ -77,7 +77,7 @@ func TestSocketFollowsOnlyItsLatestUser(t *testing.T) {
 	requireNoPendingMessage(t, other, socket)
 }
 
-func TestAccountThatLosesItsPurchaseIsTold(t *testing.T) {
+func TestAccountThatLosesItsPurchaseIsNotified(t *testing.T) {
 	phone, receipt := startWithMonthlyPlan(t)
 	socket := phone.OpenSocket(t)
 

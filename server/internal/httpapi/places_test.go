@@ -29,7 +29,7 @@ func addFiveReviews(place *fakegoogle.Place) {
 
 func addEightPhotos(place *fakegoogle.Place) { place.PhotoCount = 8 }
 
-func TestDetailHasTheProvidersFacts(t *testing.T) {
+func TestDetailHasTheProvidersFields(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServerWithPlace(t, func(place *fakegoogle.Place) {
 		place.Summary = "Mezze in a courtyard."

@@ -75,7 +75,7 @@ func TestRenewedTokenOutlivesTheFirst(t *testing.T) {
 	assert.False(t, isSignedIn(t, first))
 }
 
-func TestLostRenewalResponseSignsNobodyOut(t *testing.T) {
+func TestLostRenewalResponseKeepsTheOldTokenValid(t *testing.T) {
 	phone := startSignedIn(t)
 
 	require.NotEqual(t, phone.SessionToken, renewSession(t, phone).SessionToken)
@@ -119,7 +119,7 @@ func TestRevokedTokenDoesNotPreventSigningIn(t *testing.T) {
 	assert.Equal(t, http.StatusOK, response.Status)
 }
 
-func TestDatabaseOutageDoesNotReadAsARevokedSession(t *testing.T) {
+func TestDatabaseOutageIsNotReportedAsARevokedSession(t *testing.T) {
 	phone := startSignedIn(t)
 	require.NoError(t, phone.Server.App.Close())
 

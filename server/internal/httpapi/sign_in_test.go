@@ -91,7 +91,7 @@ func TestSignInRefusesAnUnsignedToken(t *testing.T) {
 	requireSignInRefusal(t, server, request)
 }
 
-func TestIdentityTokenIsUselessWithoutItsNonce(t *testing.T) {
+func TestIdentityTokenIsRefusedWithoutItsNonce(t *testing.T) {
 	server := startEmptyServer(t)
 	request := server.BuildSignInRequest(identity.Google, subject)
 
@@ -114,7 +114,7 @@ func TestNonceIsAcceptedOnceAmongConcurrentRequests(t *testing.T) {
 	assert.ElementsMatch(t, []int{http.StatusOK, http.StatusUnauthorized, http.StatusUnauthorized}, statuses)
 }
 
-func TestNonceIsRememberedUntilItsTokenExpires(t *testing.T) {
+func TestNonceIsStoredUntilItsTokenExpires(t *testing.T) {
 	server := startEmptyServer(t)
 	request := server.BuildSignInRequest(identity.Google, subject)
 	server.RequireSession(t, server.Post(t, "/auth/google", request))

@@ -71,7 +71,7 @@ func TestNoteStaysQuotedTextInMail(t *testing.T) {
 	}, server.waitForOnlyMessage(t))
 }
 
-func TestWaitingItemsShareOneMessage(t *testing.T) {
+func TestPendingNotificationsShareOneMessage(t *testing.T) {
 	server := startWithoutWorker(t, nil)
 	server.createModerator(t, moderatorEmail)
 	server.submitReport(t, closedReport)
@@ -93,7 +93,7 @@ func TestMailIsRetriedAfterAnSMTPFailure(t *testing.T) {
 	assert.Contains(t, server.waitForOnlyMessage(t).Body, *closedReport.Note)
 }
 
-func TestRefusedAddressDoesNotHoldBackOtherModerators(t *testing.T) {
+func TestRefusedAddressDoesNotBlockOtherModerators(t *testing.T) {
 	server := startWithModerators(t, moderatorEmail, otherModeratorEmail)
 	server.Mail.SetRefusedRecipient(moderatorEmail)
 

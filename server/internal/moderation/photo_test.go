@@ -29,7 +29,7 @@ func TestPlaceDoesNotNameTheUploader(t *testing.T) {
 	assert.NotContains(t, server.Get(t, placePath).Body, server.diner.User.ID)
 }
 
-func TestPhotoComesBackWithoutItsGPSTag(t *testing.T) {
+func TestPhotoIsServedWithoutItsGPSTag(t *testing.T) {
 	server, _, photoID := startWithApprovedPhoto(t)
 
 	response := server.Get(t, "/diner-photos/"+photoID)
@@ -39,7 +39,7 @@ func TestPhotoComesBackWithoutItsGPSTag(t *testing.T) {
 	assert.NotContains(t, response.Body, "Exif")
 }
 
-func TestPhotoComesBackUpright(t *testing.T) {
+func TestPhotoIsServedUpright(t *testing.T) {
 	server, _, photoID := startWithApprovedPhoto(t)
 
 	served := imagetest.DecodeImage(t, []byte(server.Get(t, "/diner-photos/"+photoID).Body))
