@@ -17,7 +17,8 @@ export function QueryProvider({ children }: PropsWithChildren) {
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) =>
-      focusManager.setFocused(state === 'active'),
+      // iOS is `inactive` under a permission prompt or Control Centre, which is no reason to reload.
+      focusManager.setFocused(state !== 'background'),
     );
     return () => subscription.remove();
   }, []);
