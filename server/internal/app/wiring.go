@@ -62,7 +62,7 @@ func (a *App) wireServices(settings config.Config, options Options) error {
 		PhotoSigner:   photoSigner,
 		Places:        places,
 		Preferences:   preference.NewStore(db),
-		Search:        search.NewService(db, provider, searchConfig, options.Now, options.Logger),
+		Search:        search.NewService(db, places, provider, searchConfig, options.Now, options.Logger),
 		Site:          &web.Site{Settings: settings, Now: options.Now, Places: places, PhotoSigner: photoSigner},
 		Sockets:       a.sockets,
 	}

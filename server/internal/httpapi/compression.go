@@ -11,7 +11,7 @@ import (
 	"github.com/klauspost/compress/gzhttp"
 )
 
-// minCompressedBytes is the size below which gzip saves next to nothing.
+// minCompressedBytes is the size below which gzip gives a negligible reduction.
 const minCompressedBytes = 256
 
 // newCompressor returns a middleware that gzips every response but images. It takes its megabyte of

@@ -8,6 +8,7 @@ import (
 
 	"sumac/internal/diet"
 	"sumac/internal/hours"
+	"sumac/internal/sliceutil"
 )
 
 type contentRow struct {
@@ -64,7 +65,7 @@ func formatPossibleOpenTimes(schedule hours.Schedule, fetchedAt time.Time) strin
 		return "{}"
 	}
 	availability := schedule.ComputeAvailability(fetchedAt)
-	ranges := mapSlice(availability.OpenIntervals, func(interval hours.Interval) string {
+	ranges := sliceutil.Map(availability.OpenIntervals, func(interval hours.Interval) string {
 		return "[" + interval.Start.Format(time.RFC3339) + "," + interval.End.Format(time.RFC3339) + ")"
 	})
 	ranges = append(ranges, "["+cmp.Or(availability.ValidUntil, &fetchedAt).Format(time.RFC3339)+",)")

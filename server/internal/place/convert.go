@@ -10,6 +10,7 @@ import (
 	"sumac/internal/cuisine"
 	"sumac/internal/diet"
 	"sumac/internal/googlemaps"
+	"sumac/internal/sliceutil"
 )
 
 var closedStatuses = map[string]BusinessStatus{
@@ -67,9 +68,9 @@ func convertCard(source googlemaps.Place, fetchedAt time.Time) Card {
 
 func convertDetails(source googlemaps.Place) Details {
 	return Details{
-		Photos:        mapSlice(source.Photos, convertPhoto),
-		Reviews:       mapSlice(source.Reviews, convertReview),
-		Attributions:  mapSlice(source.Attributions, convertAttribution),
+		Photos:        sliceutil.Map(source.Photos, convertPhoto),
+		Reviews:       sliceutil.Map(source.Reviews, convertReview),
+		Attributions:  sliceutil.Map(source.Attributions, convertAttribution),
 		Summary:       source.EditorialSummary.Text,
 		PriceLevel:    priceLevels[source.PriceLevel],
 		PhoneNumber:   source.InternationalPhoneNumber,
@@ -81,7 +82,7 @@ func convertDetails(source googlemaps.Place) Details {
 func convertPhoto(source googlemaps.Photo) Photo {
 	return Photo{
 		Name:          source.Name,
-		Authors:       mapSlice(source.Authors, convertAuthor),
+		Authors:       sliceutil.Map(source.Authors, convertAuthor),
 		GoogleMapsURL: sanitizeURL(source.GoogleMapsURI),
 		FlagURL:       sanitizeURL(source.FlagContentURI),
 	}
@@ -123,11 +124,3 @@ func sanitizeURL(rawURL string) string {
 
 // removeNULs drops the one character that a PostgreSQL text column refuses.
 func removeNULs(text string) string { return strings.ReplaceAll(text, "\x00", "") }
-
-func mapSlice[From, To any](items []From, convert func(From) To) []To {
-	var converted []To
-	for _, item := range items {
-		converted = append(converted, convert(item))
-	}
-	return converted
-}

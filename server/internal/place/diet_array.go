@@ -6,6 +6,7 @@ import (
 	"strings"
 
 	"sumac/internal/diet"
+	"sumac/internal/sliceutil"
 )
 
 // DietArray is a list of diets in a text[] column. No diet's name needs quoting in an array literal.
@@ -13,7 +14,7 @@ type DietArray []diet.Diet
 
 // Value implements driver.Valuer.
 func (a DietArray) Value() (driver.Value, error) {
-	names := mapSlice(a, func(element diet.Diet) string { return string(element) })
+	names := sliceutil.Map(a, func(element diet.Diet) string { return string(element) })
 	return "{" + strings.Join(names, ",") + "}", nil
 }
 

@@ -62,9 +62,9 @@ func (c Card) DietTags() []diet.Tag {
 // Details is the part of a Place that only its own page shows. It is stored as JSON, so its JSON
 // names cannot change without a migration.
 type Details struct {
-	Photos       []Photo       `json:"photos,omitempty"`
-	Reviews      []Review      `json:"reviews,omitempty"`
-	Attributions []Attribution `json:"attributions,omitempty"`
+	Photos       []Photo       `json:"photos,omitzero"`
+	Reviews      []Review      `json:"reviews,omitzero"`
+	Attributions []Attribution `json:"attributions,omitzero"`
 	Summary      string        `json:"summary,omitempty"`
 	// PriceLevel is 1 to 4, or 0 when unknown.
 	PriceLevel    int    `json:"priceLevel,omitempty"`
@@ -83,7 +83,7 @@ type Attribution struct {
 type Photo struct {
 	// Name is the provider's resource name, which expires.
 	Name          string        `json:"name"`
-	Authors       []Attribution `json:"authors,omitempty"`
+	Authors       []Attribution `json:"authors,omitzero"`
 	GoogleMapsURL string        `json:"googleMapsUrl,omitempty"`
 	FlagURL       string        `json:"flagUrl,omitempty"`
 }

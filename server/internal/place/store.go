@@ -10,6 +10,8 @@ import (
 
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
+
+	"sumac/internal/sliceutil"
 )
 
 // ErrNotCached means that the store has no content for a place id.
@@ -54,8 +56,8 @@ func (s *Store) Upsert(ctx context.Context, places ...Place) error {
 	// Concurrent upserts overlap, and would deadlock unless all lock their rows in the same order.
 	places = slices.SortedFunc(slices.Values(places), func(a, b Place) int { return strings.Compare(a.ID, b.ID) })
 	places = slices.CompactFunc(places, func(a, b Place) bool { return a.ID == b.ID })
-	placeIDs := mapSlice(places, func(source Place) string { return source.ID })
-	idRows := mapSlice(placeIDs, func(placeID string) placeRow { return placeRow{ID: placeID} })
+	placeIDs := sliceutil.Map(places, func(source Place) string { return source.ID })
+	idRows := sliceutil.Map(placeIDs, func(placeID string) placeRow { return placeRow{ID: placeID} })
 
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		// This also locks the rows that it does not update, so no recount can follow the read below.
@@ -66,7 +68,7 @@ func (s *Store) Upsert(ctx context.Context, places ...Place) error {
 		if err != nil {
 			return err
 		}
-		contents := mapSlice(places, func(source Place) contentRow { return buildContentRow(source, states[source.ID]) })
+		contents := sliceutil.Map(places, func(source Place) contentRow { return buildContentRow(source, states[source.ID]) })
 		return tx.Clauses(buildUpsertClause("place_contents.fetched_at <= excluded.fetched_at")).Create(&contents).Error
 	})
 	if err != nil {

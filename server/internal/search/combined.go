@@ -100,7 +100,7 @@ func formatTerms(terms []term) string {
 func (s *Service) limitToNearestOmission(
 	ctx context.Context, area geo.Circle, expected place.Traits, placeIDs []string,
 ) (float64, error) {
-	omitted, err := s.places.FindNearestOmitted(ctx, area, expected, placeIDs, s.now().Add(-s.config.Freshness))
+	omitted, err := s.placeStore.FindNearestOmitted(ctx, area, expected, placeIDs, s.now().Add(-s.config.Freshness))
 	if len(omitted) == 0 {
 		return area.RadiusM, err
 	}

@@ -12,7 +12,7 @@ const nearestMatchRadiusM = 100_000
 
 // findStalePlaces answers query from cached places of any age, after providerErr.
 func (s *Service) findStalePlaces(ctx context.Context, query place.Query, providerErr error) (Result, error) {
-	matches, err := s.places.FindNearest(ctx, query, time.Time{})
+	matches, err := s.placeStore.FindNearest(ctx, query, time.Time{})
 	if err != nil {
 		return Result{}, err
 	}
@@ -32,7 +32,7 @@ func (s *Service) buildStaleResult(ctx context.Context, matches []place.Match, p
 func (s *Service) addNearestMatch(ctx context.Context, query place.Query, result *Result) error {
 	widened := query
 	widened.Area.RadiusM, widened.Limit = nearestMatchRadiusM, 1
-	matches, err := s.places.FindBeyond(ctx, widened, query.Area.RadiusM, s.now().Add(-s.config.Freshness))
+	matches, err := s.placeStore.FindBeyond(ctx, widened, query.Area.RadiusM, s.now().Add(-s.config.Freshness))
 	if len(matches) > 0 {
 		result.NearestMatch = &matches[0]
 	}

@@ -11,6 +11,7 @@ import (
 	"sumac/internal/geo"
 	"sumac/internal/googlemaps"
 	"sumac/internal/place"
+	"sumac/internal/sliceutil"
 )
 
 const (
@@ -114,11 +115,10 @@ func (s *Service) cachePage(
 	if err != nil {
 		return googlemaps.SearchPage{}, err
 	}
-	places := make([]place.Place, len(page.Places))
-	for index, source := range page.Places {
-		places[index] = place.ConvertGooglePlace(source, fetchedAt)
-	}
-	return page, s.places.Upsert(ctx, places...)
+	places := sliceutil.Map(page.Places, func(source googlemaps.Place) place.Place {
+		return place.ConvertGooglePlace(source, fetchedAt)
+	})
+	return page, s.placeStore.Upsert(ctx, places...)
 }
 
 func (s *Service) fetchPage(ctx context.Context, request fetchRequest, pageToken string) (googlemaps.SearchPage, error) {
@@ -130,9 +130,5 @@ func (s *Service) fetchPage(ctx context.Context, request fetchRequest, pageToken
 }
 
 func listPlaceIDs(page googlemaps.SearchPage) []string {
-	placeIDs := make([]string, len(page.Places))
-	for index, source := range page.Places {
-		placeIDs[index] = source.ID
-	}
-	return placeIDs
+	return sliceutil.Map(page.Places, func(source googlemaps.Place) string { return source.ID })
 }

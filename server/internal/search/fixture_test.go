@@ -44,7 +44,8 @@ func startDenseFixture(t *testing.T) searchFixture {
 }
 
 func (f searchFixture) buildService() *search.Service {
-	return search.NewService(f.db, f.Client, f.config, f.Clock.Now, slog.New(slog.DiscardHandler))
+	places := place.NewService(place.NewStore(f.db), f.Client, freshness, f.Clock.Now)
+	return search.NewService(f.db, places, f.Client, f.config, f.Clock.Now, slog.New(slog.DiscardHandler))
 }
 
 func (f searchFixture) findPlaces(t *testing.T, query place.Query) search.Result {

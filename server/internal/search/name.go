@@ -25,7 +25,7 @@ func (s *Service) FindByName(ctx context.Context, name string, center geo.Point)
 
 	placeIDs, err := s.fetchNamePage(ctx, newFetchRequest(newTextQuery(name), center))
 	if errors.Is(err, googlemaps.ErrUnavailable) {
-		matches, readErr := s.places.FindByNameWords(ctx, place.Query{Area: area, Limit: maxNameResultCount}, words)
+		matches, readErr := s.placeStore.FindByNameWords(ctx, place.Query{Area: area, Limit: maxNameResultCount}, words)
 		if readErr != nil {
 			return Result{}, readErr
 		}
@@ -35,7 +35,7 @@ func (s *Service) FindByName(ctx context.Context, name string, center geo.Point)
 		return Result{}, err
 	}
 
-	matches, err := s.places.FindByIDs(ctx, area, placeIDs)
+	matches, err := s.placeStore.FindByIDs(ctx, area, placeIDs)
 	if err != nil {
 		return Result{}, err
 	}

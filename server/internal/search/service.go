@@ -50,7 +50,7 @@ type Result struct {
 // Service runs searches. It is safe for concurrent use.
 type Service struct {
 	db           *gorm.DB
-	places       *place.Store
+	placeStore   *place.Store
 	placeService *place.Service
 	provider     *googlemaps.Client
 	config       Config
@@ -62,13 +62,15 @@ type Service struct {
 }
 
 // NewService returns a Service that caches the results of provider in db.
-func NewService(db *gorm.DB, provider *googlemaps.Client, config Config, now func() time.Time, logger *slog.Logger) *Service {
+func NewService(
+	db *gorm.DB, placeService *place.Service, provider *googlemaps.Client,
+	config Config, now func() time.Time, logger *slog.Logger,
+) *Service {
 	config.TimeBudget = cmp.Or(config.TimeBudget, defaultTimeBudget)
-	places := place.NewStore(db)
 	return &Service{
 		db:           db,
-		places:       places,
-		placeService: place.NewService(places, provider, config.Freshness, now),
+		placeStore:   place.NewStore(db),
+		placeService: placeService,
 		provider:     provider,
 		config:       config,
 		now:          now,
