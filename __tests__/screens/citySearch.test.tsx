@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { advanceTime, killApp, launchApp, pressControl, renderApp } from '../support/app';
+import { advanceTime, pressControl, renderApp, restartApp } from '../support/app';
 import { PARIS } from '../support/builders';
 import { getLastParams, getRequests, server } from '../support/server';
 import { setOnline } from '../support/services';
@@ -112,8 +112,7 @@ test('typing without a connection shows the offline state', async () => {
 test('a chosen city is listed as recent after a restart', async () => {
   await typeCity('Lis');
   await pressControl(/Lisbon/);
-  await killApp();
-  await launchApp('/city-search');
+  await restartApp('/city-search');
 
   expect(await screen.findByRole('button', { name: /Lisbon/ })).toBeOnTheScreen();
 });

@@ -1,7 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { openTab } from '../support/account';
-import { pressControl, renderApp } from '../support/app';
+import { navigateTo, pressControl, renderApp } from '../support/app';
 import { renderDetail } from '../support/detail';
 import { setOnline } from '../support/services';
 
@@ -78,7 +77,7 @@ test('the card opens from Profile offline', async () => {
 test('a saved diet stays on the card while its chip is off', async () => {
   await renderApp({ diets: ['vegan'] });
   await pressControl('Vegan', 'checkbox');
-  await openTab('/profile');
+  await navigateTo('/profile');
   await pressControl(/Dining card/);
 
   expect(screen.getByText(ENGLISH_LINE)).toBeOnTheScreen();

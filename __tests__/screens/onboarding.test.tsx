@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { killApp, launchApp, pressControl } from '../support/app';
+import { launchApp, pressControl, restartApp } from '../support/app';
 import { createDeferred } from '../support/builders';
 import { getLastParams } from '../support/server';
 import { services } from '../support/services';
@@ -47,8 +47,7 @@ test('a later start skips onboarding', async () => {
   await launchApp();
   await pressControl('Halal', 'checkbox');
   await pressControl('Continue');
-  await killApp();
-  await launchApp();
+  await restartApp();
 
   expect(await screen.findByRole('checkbox', { name: 'Halal' })).toBeChecked();
   expect(screen.queryByRole('button', { name: 'Continue' })).toBeNull();

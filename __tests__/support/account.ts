@@ -1,31 +1,32 @@
-import { act } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { act, screen } from '@testing-library/react-native';
 
 import { getAccount, handleAccountRequest } from './accountServer';
-import { advanceTime, pressControl, renderApp } from './app';
+import { advanceTime, navigateTo, pressControl, renderApp } from './app';
 import { createDeferred } from './builders';
-import { services } from './services';
+import { services, setOnline } from './services';
 
 /** Returns the place ids of the favorites that the server holds for `subject`. */
 export function getServerPlaceIds(subject) {
   return getAccount(subject).favorites.map(({ placeId }) => placeId);
 }
 
-export async function openTab(path) {
-  await act(async () => router.navigate(path));
-  await advanceTime(0);
-}
-
 /** Signs in on Profile, and stays there. */
 export async function signInAs(subject = 'first-user') {
   services.identity.requestCredential.mockResolvedValue({ idToken: subject });
-  await openTab('/profile');
+  await navigateTo('/profile');
   await pressControl('Sign in with Google');
 }
 
 export async function signOut() {
-  await openTab('/profile');
+  await navigateTo('/profile');
   await pressControl('Sign out');
+}
+
+/** Signs out, reconnects if the device is offline, and signs in as `subject`. */
+export async function switchAccount(subject) {
+  await signOut();
+  await setOnline(true);
+  await signInAs(subject);
 }
 
 /** Launches the app, signs in to an account that holds `accountData`, and opens `url`. */
@@ -33,7 +34,11 @@ export async function renderSignedIn({ url = '/', ...accountData } = {}) {
   Object.assign(getAccount(), accountData);
   await renderApp({ url: '/profile' });
   await signInAs();
-  await openTab(url);
+  await navigateTo(url);
+}
+
+export function getHeart(name = 'Maison Zaatar') {
+  return screen.getByRole('checkbox', { name: `Save ${name}` });
 }
 
 export function pressHeart(name = 'Maison Zaatar') {

@@ -2,6 +2,7 @@ import './sockets';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { queryClient } from '@/lib/queries/queryClient';
@@ -55,9 +56,22 @@ export async function killApp() {
   await AsyncStorage.multiSet(storedEntries);
 }
 
+/** Restarts the app at `url`, with the clock at `instant`. */
+export async function restartApp(url = '/', instant = Date.now()) {
+  await killApp();
+  jest.setSystemTime(instant);
+  await launchApp(url);
+  await advanceTime(0);
+}
+
 /** Returns every row of the device's unencrypted storage, as one string. */
 export async function readStorage() {
   return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+}
+
+export async function navigateTo(path) {
+  await act(async () => router.navigate(path));
+  await advanceTime(0);
 }
 
 /** Presses the control with the accessible `name`, once it is on screen. */

@@ -1,6 +1,6 @@
 import { renderSignedIn } from './account';
 import { revokeSessions } from './accountServer';
-import { advanceTime, killApp, launchApp, pressControl } from './app';
+import { pressControl } from './app';
 import { receiptOwners } from './billingServer';
 import { buildPlace } from './builders';
 import { services } from './services';
@@ -43,14 +43,6 @@ export function renderPremium(url = '/profile') {
 export function expireSession() {
   revokeSessions();
   return pushMessage({ type: 'favorites_changed' });
-}
-
-/** Restarts the app at `url`, with the clock at `instant`. */
-export async function restartApp(url, instant = Date.now()) {
-  await killApp();
-  jest.setSystemTime(instant);
-  await launchApp(url);
-  await advanceTime(0);
 }
 
 /** Builds places that lie `spacingM` apart. */

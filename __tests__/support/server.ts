@@ -32,6 +32,10 @@ export function getRequests(url) {
   return server.history.filter((request) => request.url === url);
 }
 
+export function getRequestBodies(url) {
+  return getRequests(url).map(({ data }) => JSON.parse(data));
+}
+
 export function getLastParams(url) {
   return getRequests(url).at(-1)?.params;
 }

@@ -5,7 +5,7 @@ import { pressControl } from './app';
 import { buildTag } from './builders';
 import { PLACE_ENDPOINT, PLACE_LINK } from './detail';
 import { stubPlaceDetail } from './places';
-import { getRequests, server } from './server';
+import { server } from './server';
 import { services } from './services';
 
 export const CONTRIBUTION_ENDPOINT = '/me/contributions/Maison-Zaatar';
@@ -41,10 +41,6 @@ beforeEach(() => {
   stubPlaceDetail();
   stubVisitRoutes();
 });
-
-export function getRequestBodies(url) {
-  return getRequests(url).map(({ data }) => JSON.parse(data));
-}
 
 /** Opens the I Ate Here sheet for a signed-in user. */
 export async function renderVisitSheet() {

@@ -3,30 +3,24 @@ import { screen } from '@testing-library/react-native';
 import {
   delayResponse,
   getServerPlaceIds,
-  openTab,
   pressHeart,
   renderSignedIn,
   signInAs,
   signOut,
+  switchAccount,
 } from '../support/account';
 import { getAccount } from '../support/accountServer';
-import { getPlaceNames, pressControl, renderApp } from '../support/app';
+import { getPlaceNames, navigateTo, pressControl, renderApp } from '../support/app';
 import { buildFavorite } from '../support/favorites';
 import { server } from '../support/server';
 import { services, setOnline } from '../support/services';
-
-async function switchAccount(subject) {
-  await signOut();
-  await setOnline(true);
-  await signInAs(subject);
-}
 
 test("one account's favorites never reach the next", async () => {
   getAccount('second-user').favorites = [buildFavorite('Komorebi')];
   await renderSignedIn({ favorites: [buildFavorite('Sarrasin')] });
   await switchAccount('second-user');
 
-  await openTab('/favorites');
+  await navigateTo('/favorites');
   expect(getPlaceNames()).toEqual(['Komorebi']);
   expect(getServerPlaceIds('second-user')).toEqual(['Komorebi']);
 });
@@ -45,7 +39,7 @@ test("one account's diets never reach the next, even with a change of units", as
 test('a heart tapped after sign-out goes to whoever signs in', async () => {
   await renderSignedIn();
   await signOut();
-  await openTab('/');
+  await navigateTo('/');
   await pressHeart();
 
   await signInAs('second-user');
@@ -67,7 +61,7 @@ test('a removal after sign-out applies only to the account that the favorite cam
   getAccount('second-user').favorites = [buildFavorite('Sarrasin')];
   await renderSignedIn({ favorites: [buildFavorite('Sarrasin')] });
   await signOut();
-  await openTab('/favorites');
+  await navigateTo('/favorites');
   await pressHeart('Sarrasin');
   await signInAs('second-user');
   await switchAccount('first-user');
@@ -80,7 +74,7 @@ test('a response for the previous account is ignored', async () => {
   const deliverResponse = delayResponse(server.onGet('/me/favorites'));
   await renderSignedIn({ favorites: [buildFavorite('Sarrasin')] });
   await switchAccount('second-user');
-  await openTab('/favorites');
+  await navigateTo('/favorites');
 
   await deliverResponse();
   expect(screen.getByText('Tap the heart to save places')).toBeOnTheScreen();

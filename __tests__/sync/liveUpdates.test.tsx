@@ -52,7 +52,7 @@ test('the delay before a reconnect grows with each failure', async () => {
   expect(sockets).toHaveLength(3);
 });
 
-test('a socket closed for a dead token expires the session', async () => {
+test('a socket closed for a revoked token expires the session', async () => {
   await renderSignedIn({ url: '/favorites' });
   await returnToForeground();
 

@@ -1,18 +1,23 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  getHeart,
   getServerPlaceIds,
-  openTab,
   pressHeart,
   renderSignedIn,
   signInAs,
 } from '../support/account';
 import { getAccount } from '../support/accountServer';
-import { advanceTime, getPlaceNames, launchApp, pressControl, renderApp } from '../support/app';
+import {
+  advanceTime,
+  getPlaceNames,
+  launchApp,
+  navigateTo,
+  pressControl,
+  renderApp,
+} from '../support/app';
 import { buildFavorite, LAST_WEEK } from '../support/favorites';
 import { setOnline } from '../support/services';
-
-const getHeart = () => screen.getByRole('checkbox', { name: 'Save Maison Zaatar' });
 
 function setServerDiets(diets, dietsUpdatedAt = LAST_WEEK) {
   Object.assign(getAccount().preferences, { diets, dietsUpdatedAt });
@@ -24,7 +29,7 @@ test("signing in merges the phone's favorites with the account's", async () => {
   await pressHeart();
   await signInAs();
 
-  await openTab('/favorites');
+  await navigateTo('/favorites');
   expect(getPlaceNames()).toEqual(['Maison Zaatar', 'Sarrasin']);
   expect(getServerPlaceIds()).toEqual(['Sarrasin', 'Maison-Zaatar']);
 });
@@ -80,7 +85,7 @@ test("onboarding with no diet takes the account's diets", async () => {
   await pressControl('Continue');
   await signInAs();
 
-  await openTab('/');
+  await navigateTo('/');
   expect(screen.getByRole('checkbox', { name: 'Gluten-free' })).toBeChecked();
   expect(getAccount().preferences.diets).toEqual(['gluten_free']);
 });

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, pressHeart } from '../support/account';
+import { pressHeart } from '../support/account';
 import {
   advanceTime,
   getPlaceNames,
-  killApp,
-  launchApp,
+  navigateTo,
   pressControl,
   renderApp,
+  restartApp,
 } from '../support/app';
 import { buildPlace, buildTag, createDeferred } from '../support/builders';
 import { PLACE_ENDPOINT, renderDetail } from '../support/detail';
@@ -90,8 +90,7 @@ describe('in a vegan search', () => {
   test('a disputed place stays out of the last results after a restart', async () => {
     await pushTag(DISPUTED_VEGAN_TAG);
     await setOnline(false);
-    await killApp();
-    await launchApp();
+    await restartApp();
 
     expect(getPlaceNames()).toEqual(['Komorebi', 'Trattoria Verde']);
   });
@@ -100,9 +99,8 @@ describe('in a vegan search', () => {
     await pressHeart();
     await pushTag(VERIFIED_VEGAN_TAG);
     await setOnline(false);
-    await killApp();
-    await launchApp();
-    await openTab('/favorites');
+    await restartApp();
+    await navigateTo('/favorites');
 
     expect(screen.getByLabelText('Vegan, verified by diners')).toBeOnTheScreen();
   });

@@ -3,7 +3,13 @@ import { screen } from '@testing-library/react-native';
 
 import { useQueueStore } from '@/lib/stores/queueStore';
 
-import { delayResponse, getServerPlaceIds, pressHeart, renderSignedIn } from '../support/account';
+import {
+  delayResponse,
+  getHeart,
+  getServerPlaceIds,
+  pressHeart,
+  renderSignedIn,
+} from '../support/account';
 import { handleAccountRequest, stubAccountRoutes } from '../support/accountServer';
 import {
   advanceTime,
@@ -12,6 +18,7 @@ import {
   launchApp,
   pressControl,
   renderApp,
+  restartApp,
 } from '../support/app';
 import { buildFavorite, buildFavorites } from '../support/favorites';
 import { server } from '../support/server';
@@ -33,8 +40,7 @@ test('an offline heart survives a restart, and is sent once on reconnect', async
   await renderSignedIn();
   await setOnline(false);
   await pressHeart();
-  await killApp();
-  await launchApp('/favorites');
+  await restartApp('/favorites');
   await screen.findByText("Will sync when you're online");
 
   await setOnline(true);
@@ -43,12 +49,11 @@ test('an offline heart survives a restart, and is sent once on reconnect', async
   expect(server.history.put).toHaveLength(1);
 });
 
-test('a heart whose request was cut off by a kill is sent again, unchanged', async () => {
+test('a heart whose request was interrupted by a kill is sent again, unchanged', async () => {
   await renderSignedIn();
   delayResponse(server.onPut('/me/favorites'));
   await pressHeart();
-  await killApp();
-  await launchApp('/favorites');
+  await restartApp('/favorites');
 
   await screen.findByText('Synced');
   const [firstRequest, secondRequest] = server.history.put;
@@ -74,7 +79,7 @@ test('a removal made while the heart is in flight is not undone by its response'
   await pressHeart();
 
   await deliverResponse();
-  expect(screen.getByRole('checkbox', { name: 'Save Maison Zaatar' })).not.toBeChecked();
+  expect(getHeart()).not.toBeChecked();
   expect(getServerPlaceIds()).toEqual([]);
 });
 

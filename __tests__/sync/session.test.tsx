@@ -1,15 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
-import {
-  getServerPlaceIds,
-  openTab,
-  pressHeart,
-  renderSignedIn,
-  signInAs,
-} from '../support/account';
+import { getServerPlaceIds, pressHeart, renderSignedIn, signInAs } from '../support/account';
 import { getSessionTokens, revokeSessions } from '../support/accountServer';
-import { advanceTime, getPlaceNames, killApp, launchApp, readStorage } from '../support/app';
+import {
+  advanceTime,
+  getPlaceNames,
+  killApp,
+  launchApp,
+  navigateTo,
+  readStorage,
+  restartApp,
+} from '../support/app';
 import { buildSearchResult } from '../support/builders';
 import { server } from '../support/server';
 import { returnToForeground, services } from '../support/services';
@@ -49,8 +51,7 @@ test('an expired session keeps a queued heart until the next sign-in', async () 
   await renderSignedIn();
   revokeSessions();
   await pressHeart();
-  await killApp();
-  await launchApp('/favorites');
+  await restartApp('/favorites');
   await screen.findByText(EXPIRED_TITLE);
   expect(getPlaceNames()).toEqual(['Maison Zaatar']);
 
@@ -58,17 +59,24 @@ test('an expired session keeps a queued heart until the next sign-in', async () 
   expect(getServerPlaceIds()).toEqual(['Maison-Zaatar']);
 });
 
-test('a search with a dead token expires the session and succeeds signed out', async () => {
-  server
-    .onGet('/places/search')
-    .reply(({ headers }) =>
-      headers.Authorization ? [401, { code: 'unauthorized' }] : [200, buildSearchResult()],
-    );
-  await renderSignedIn();
+describe('a search with a revoked token', () => {
+  beforeEach(async () => {
+    server
+      .onGet('/places/search')
+      .reply(({ headers }) =>
+        headers.Authorization ? [401, { code: 'unauthorized' }] : [200, buildSearchResult()],
+      );
+    await renderSignedIn();
+  });
 
-  expect(await screen.findByText('Maison Zaatar')).toBeOnTheScreen();
-  await openTab('/profile');
-  expect(screen.getByText(EXPIRED_TITLE)).toBeOnTheScreen();
+  test('succeeds signed out', async () => {
+    expect(await screen.findByText('Maison Zaatar')).toBeOnTheScreen();
+  });
+
+  test('expires the session', async () => {
+    await navigateTo('/profile');
+    expect(screen.getByText(EXPIRED_TITLE)).toBeOnTheScreen();
+  });
 });
 
 test('a token that outlived a reinstall is discarded and revoked', async () => {

@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, signInAs, signOut } from '../support/account';
-import { advanceTime, killApp, launchApp, pressControl } from '../support/app';
+import { signInAs, signOut } from '../support/account';
+import { advanceTime, navigateTo, pressControl, restartApp } from '../support/app';
 import { PLACE_LINK } from '../support/detail';
-import { server } from '../support/server';
+import { getRequestBodies, server } from '../support/server';
 import { returnToForeground, setOnline } from '../support/services';
 import {
   getRadio,
-  getRequestBodies,
   RATING_ENDPOINT,
   renderVisitSheet,
   signInFromSheet,
@@ -17,11 +16,6 @@ import {
 } from '../support/visit';
 
 const VEGAN_CONFIRMATION = { votes: [{ diet: 'vegan', vote: 'confirm' }] };
-
-async function restartApp() {
-  await killApp();
-  await launchApp();
-}
 
 async function reconnectDevice() {
   await setOnline(true);
@@ -110,7 +104,7 @@ describe('a visit submitted offline', () => {
     });
 
     test("does not fill that account's sheet", async () => {
-      await openTab(PLACE_LINK);
+      await navigateTo(PLACE_LINK);
       await pressControl('I ate here');
 
       expect(getRadio('Skip Vegan')).toBeChecked();

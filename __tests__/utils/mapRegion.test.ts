@@ -36,6 +36,6 @@ test('an enclosing region takes the short way across the antimeridian', () => {
   expect(span.lng).toBeLessThan(1);
 });
 
-test('a cluster of next-door places has no region to zoom to', () => {
+test('a cluster of adjacent places has no region to zoom to', () => {
   expect(getClusterRegion([PARIS, { ...PARIS, lat: PARIS.lat + 0.0001 }])).toBeNull();
 });

@@ -17,7 +17,7 @@ function getStatusText(hours, timestamp) {
   return formatOpenStatus(getOpenStatus(hours, now), now).line;
 }
 
-test('a place in another time zone is judged by its own clock', () => {
+test('a place in another time zone uses its local time', () => {
   const hours = buildHours([
     ['2027-01-14T10:00:00+09:00', '2027-01-14T18:00:00+09:00'],
     ['2027-01-15T10:00:00+09:00', '2027-01-15T18:00:00+09:00'],

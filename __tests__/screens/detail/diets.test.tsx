@@ -67,10 +67,15 @@ test.each([
   expect(await screen.findByText('Not a match for: Gluten-free')).toBeOnTheScreen();
 });
 
-test('a place without tags says so, and keeps the disclaimer', async () => {
+test('a place without tags says so', async () => {
   await renderDetail({ dietTags: [] });
 
   expect(screen.getByText(/Neither Google nor diners/)).toBeOnTheScreen();
+});
+
+test('a place without tags keeps the disclaimer', async () => {
+  await renderDetail({ dietTags: [] });
+
   expect(screen.getByText(/guidance, not certification/)).toBeOnTheScreen();
 });
 

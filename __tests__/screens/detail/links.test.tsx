@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { killApp, launchApp, pressControl, renderApp } from '../../support/app';
+import { launchApp, pressControl, renderApp, restartApp } from '../../support/app';
 import { findDetailHeading, PLACE_LINK, renderDetail } from '../../support/detail';
 import { stubPlaceDetail } from '../../support/places';
 import { getLastParams } from '../../support/server';
@@ -45,8 +45,7 @@ test('onboarding that a link deferred shows at the next ordinary start', async (
   await launchApp(PLACE_LINK);
   await findDetailHeading();
   await pressControl('Back');
-  await killApp();
-  await launchApp();
+  await restartApp();
 
   expect(await screen.findByRole('button', { name: 'Continue' })).toBeOnTheScreen();
 });
@@ -58,8 +57,7 @@ test('onboarding that a link deferred keeps the diets that were saved since', as
   await pressControl('Back');
   await pressControl('Gluten-free', 'checkbox');
   await pressControl('Save as my diets');
-  await killApp();
-  await launchApp();
+  await restartApp();
   await pressControl('Vegan', 'checkbox');
   await pressControl('Continue');
 

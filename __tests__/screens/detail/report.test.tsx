@@ -3,8 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { renderSignedIn } from '../../support/account';
 import { pressControl } from '../../support/app';
 import { PLACE_LINK, renderDetail } from '../../support/detail';
-import { server } from '../../support/server';
-import { DINER_PHOTOS, getRequestBodies, signInFromSheet } from '../../support/visit';
+import { getRequestBodies, server } from '../../support/server';
+import { DINER_PHOTOS, signInFromSheet } from '../../support/visit';
 
 const getNoteField = () => screen.getByLabelText(/^Details/);
 

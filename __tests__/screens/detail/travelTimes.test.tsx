@@ -13,10 +13,15 @@ test('the walking and driving times show', async () => {
   expect(getFacts()).toHaveTextContent(/4 minwalk.*2 mindrive/);
 });
 
-test('a distant place shows no times and requests no route', async () => {
+test('a distant place shows no times', async () => {
   await renderDetail(TOKYO);
 
   expect(screen.getByText("Times shown when you're nearby")).toBeOnTheScreen();
+});
+
+test('a distant place requests no route', async () => {
+  await renderDetail(TOKYO);
+
   expect(getRequests('/directions')).toEqual([]);
 });
 

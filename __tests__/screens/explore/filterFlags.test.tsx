@@ -1,13 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  advanceTime,
-  getPlaceNames,
-  killApp,
-  launchApp,
-  pressControl,
-  renderApp,
-} from '../../support/app';
+import { advanceTime, getPlaceNames, pressControl, renderApp, restartApp } from '../../support/app';
 import { buildTag, NOW } from '../../support/builders';
 import { getMarkerTitles, MAP_PLACES, renderMap, showMap } from '../../support/map';
 import { getLastParams, server, stallRequests, stubSearch } from '../../support/server';
@@ -41,8 +34,7 @@ test.each([
 
 test('a filter does not outlast a restart', async () => {
   await renderOpenPlaces([ZAATAR]);
-  await killApp();
-  await launchApp();
+  await restartApp();
 
   expect(await screen.findByRole('checkbox', { name: 'Open now' })).not.toBeChecked();
 });

@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { getPlaceNames, killApp, launchApp, pressControl, renderApp } from '../../support/app';
-import { createDeferred } from '../../support/builders';
-import { getLastParams, server, stubSearch } from '../../support/server';
+import { getPlaceNames, pressControl, renderApp, restartApp } from '../../support/app';
+import { getLastParams, stallRequests, stubSearch } from '../../support/server';
 
 test('diets are sent as one comma-separated parameter', async () => {
   await renderApp({ diets: ['vegan'] });
@@ -14,7 +13,7 @@ test('diets are sent as one comma-separated parameter', async () => {
 test('adding a diet removes the earlier cards before the response arrives', async () => {
   await renderApp();
   await screen.findByText('Maison Zaatar');
-  server.onGet('/places/search').reply(() => createDeferred().promise);
+  stallRequests('/places/search');
 
   await pressControl('Kosher', 'checkbox');
   expect(getPlaceNames()).toEqual([]);
@@ -23,8 +22,7 @@ test('adding a diet removes the earlier cards before the response arrives', asyn
 test('a changed chip does not outlast a restart', async () => {
   await renderApp({ diets: ['gluten_free'] });
   await pressControl('Gluten-free', 'checkbox');
-  await killApp();
-  await launchApp();
+  await restartApp();
 
   expect(await screen.findByRole('checkbox', { name: 'Gluten-free' })).toBeChecked();
 });
@@ -33,8 +31,7 @@ test('Save as my diets makes a changed chip outlast a restart', async () => {
   await renderApp();
   await pressControl('Kosher', 'checkbox');
   await pressControl('Save as my diets');
-  await killApp();
-  await launchApp();
+  await restartApp();
 
   expect(await screen.findByRole('checkbox', { name: 'Kosher' })).toBeChecked();
 });

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
-import { openTab } from '../../support/account';
 import {
   advanceTime,
   getPlaceNames,
   killApp,
   launchApp,
+  navigateTo,
   pressControl,
   renderApp,
 } from '../../support/app';
@@ -42,7 +42,7 @@ test('the last results stay while the app runs offline for two days', async () =
   await launchApp('/profile');
   await advanceTime(2 * millisecondsInDay);
 
-  await openTab('/');
+  await navigateTo('/');
   expect(getPlaceNames()).toEqual(['Maison Zaatar']);
 });
 

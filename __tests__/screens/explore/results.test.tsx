@@ -1,11 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { advanceTime, getPlaceNames, pressControl, renderApp } from '../../support/app';
-import { buildPlace, buildTag, createDeferred } from '../../support/builders';
-import { server, stubSearch } from '../../support/server';
+import { buildPlace, buildTag } from '../../support/builders';
+import { server, stallRequests, stubSearch } from '../../support/server';
 
 test('skeletons show while the search runs', async () => {
-  server.onGet('/places/search').reply(() => createDeferred().promise);
+  stallRequests('/places/search');
   await renderApp();
 
   expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();

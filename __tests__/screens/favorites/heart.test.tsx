@@ -1,21 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, within } from '@testing-library/react-native';
 
-import { getServerPlaceIds, openTab, pressHeart, renderSignedIn } from '../../support/account';
-import { getPlaceNames, pressControl, renderApp } from '../../support/app';
+import { getHeart, getServerPlaceIds, pressHeart, renderSignedIn } from '../../support/account';
+import { getPlaceNames, navigateTo, pressControl, renderApp } from '../../support/app';
 import { buildPlace } from '../../support/builders';
 import { buildFavorites } from '../../support/favorites';
 import { stubPlaceDetail } from '../../support/places';
 import { getRequests, stubSearch } from '../../support/server';
 import { services, setOnline } from '../../support/services';
 
-const getHeart = (name = 'Maison Zaatar') => screen.getByRole('checkbox', { name: `Save ${name}` });
-
 test('signed out, a heart saves the place on the phone alone', async () => {
   await renderApp();
   await pressHeart();
 
-  await openTab('/favorites');
+  await navigateTo('/favorites');
   expect(getPlaceNames()).toEqual(['Maison Zaatar']);
   expect(getRequests('/me/favorites')).toEqual([]);
 });

@@ -1,16 +1,22 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 
-import { getServerPlaceIds, openTab, pressHeart, renderSignedIn } from '../../support/account';
+import { getServerPlaceIds, pressHeart, renderSignedIn } from '../../support/account';
 import { stubAccountRoutes } from '../../support/accountServer';
-import { advanceTime, getPlaceNames, killApp, launchApp, pressControl } from '../../support/app';
+import {
+  advanceTime,
+  getPlaceNames,
+  killApp,
+  launchApp,
+  navigateTo,
+  pressControl,
+} from '../../support/app';
 import { buildPlace } from '../../support/builders';
 import { buildFavorite, buildFavorites } from '../../support/favorites';
 import { stubPlaceDetail } from '../../support/places';
 import { getRequests, server } from '../../support/server';
 import { setOnline } from '../../support/services';
-
-const DAY_MS = 86_400_000;
 
 function stubLookup(lists) {
   server
@@ -34,7 +40,7 @@ async function restartAfter(durationMs) {
 test("another device's favorite shows and opens offline a year later", async () => {
   await renderSignedIn({ favorites: [buildFavorite('Sarrasin')] });
   await setOnline(false);
-  await restartAfter(365 * DAY_MS);
+  await restartAfter(365 * millisecondsInDay);
 
   await pressControl(/^Sarrasin/);
   expect(await screen.findByText(/18 Rue des Tilleuls/)).toBeOnTheScreen();
@@ -52,7 +58,7 @@ describe('with one retired and one permanently closed favorite', () => {
       ],
       retiredPlaceIds: ['Retired'],
     });
-    await restartAfter(DAY_MS);
+    await restartAfter(millisecondsInDay);
   });
 
   test('every row shows, and those two say so', () => {
@@ -72,7 +78,7 @@ describe('with one retired and one permanently closed favorite', () => {
 test('a provider outage leaves a saved card as it was', async () => {
   await renderSignedIn({ favorites: [buildFavorite('Sarrasin')] });
   server.onPost('/places/lookup').reply(503, { code: 'provider_unavailable' });
-  await restartAfter(DAY_MS);
+  await restartAfter(millisecondsInDay);
 
   expect(getRequests('/places/lookup')).not.toEqual([]);
   expect(screen.getByRole('button', { name: /^Sarrasin/ })).toBeOnTheScreen();
@@ -90,7 +96,7 @@ test('a card that the server cannot supply yet is requested again', async () => 
 
 test('a visit refreshes only the rows on screen', async () => {
   await renderSignedIn({ favorites: buildFavorites(100) });
-  await restartAfter(DAY_MS);
+  await restartAfter(millisecondsInDay);
 
   const placeIds = getRequests('/places/lookup').flatMap(({ data }) => JSON.parse(data).placeIds);
   expect(placeIds).toContain('Place-0');
@@ -101,7 +107,7 @@ test('a visit within the hour looks nothing up', async () => {
   await renderSignedIn({ favorites: buildFavorites(3) });
   server.resetHistory();
 
-  await openTab('/favorites');
+  await navigateTo('/favorites');
   await waitForRefresh();
   expect(getRequests('/places/lookup')).toEqual([]);
 });

@@ -32,7 +32,7 @@ test('a new trip becomes a group', async () => {
   expect(getServerLabel('Sarrasin')).toBe('Paris in May');
 });
 
-test('an existing trip is one tap away', async () => {
+test('one tap selects an existing trip', async () => {
   await openTripSheet('Sarrasin');
   await pressControl('São Paulo', 'radio');
   expect(getServerLabel('Sarrasin')).toBe('São Paulo');

@@ -2,15 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { delayResponse, renderSignedIn, signInAs, signOut } from '../../support/account';
 import { stubAccountRoutes } from '../../support/accountServer';
-import { advanceTime, pressControl } from '../../support/app';
+import { advanceTime, pressControl, restartApp } from '../../support/app';
 import { EXPIRES_AT, GRACE_ENDS_AT, receiptOwners } from '../../support/billingServer';
-import {
-  ACTIVE_STATUS,
-  expireSession,
-  FREE_STATUS,
-  renderPremium,
-  restartApp,
-} from '../../support/premium';
+import { ACTIVE_STATUS, expireSession, FREE_STATUS, renderPremium } from '../../support/premium';
 import { server, stallRequests } from '../../support/server';
 import { returnToForeground, setOnline } from '../../support/services';
 import { pushMessage } from '../../support/sockets';

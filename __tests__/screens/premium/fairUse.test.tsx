@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { recordDetailOpen } from '@/lib/stores/detailOpensStore';
 
-import { openTab, signOut } from '../../support/account';
-import { advanceTime, pressControl, renderApp } from '../../support/app';
+import { signOut } from '../../support/account';
+import { advanceTime, navigateTo, pressControl, renderApp, restartApp } from '../../support/app';
 import { findDetailHeading, PLACE_ENDPOINT, PLACE_LINK, renderDetail } from '../../support/detail';
 import { stubPlaceDetail } from '../../support/places';
-import { renderPremium, restartApp } from '../../support/premium';
+import { renderPremium } from '../../support/premium';
 import { getRequests, server } from '../../support/server';
 
 const LIMIT_TITLE = "That's 100 places today";
@@ -48,7 +48,7 @@ describe('with one open left', () => {
     await renderApp({ url: '/p/place-0' });
     await findDetailHeading('place 0');
 
-    await openTab(PLACE_LINK);
+    await navigateTo(PLACE_LINK);
     expect(await findDetailHeading()).toBeOnTheScreen();
   });
 
@@ -57,7 +57,7 @@ describe('with one open left', () => {
     await renderApp({ url: PLACE_LINK });
     await screen.findByText('Try again');
 
-    await openTab(OTHER_PLACE_LINK);
+    await navigateTo(OTHER_PLACE_LINK);
     expect(await findDetailHeading('Sarrasin')).toBeOnTheScreen();
   });
 
@@ -66,7 +66,7 @@ describe('with one open left', () => {
     await findDetailHeading();
     await signOut();
 
-    await openTab(OTHER_PLACE_LINK);
+    await navigateTo(OTHER_PLACE_LINK);
     expect(await findDetailHeading('Sarrasin')).toBeOnTheScreen();
   });
 });

@@ -1,20 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, renderSignedIn, signOut } from '../../support/account';
-import { advanceTime, getPlaceNames, pressControl, renderApp } from '../../support/app';
+import { renderSignedIn, signOut } from '../../support/account';
+import {
+  advanceTime,
+  getPlaceNames,
+  navigateTo,
+  pressControl,
+  renderApp,
+  restartApp,
+} from '../../support/app';
 import { EXPIRES_AT, GRACE_ENDS_AT } from '../../support/billingServer';
 import { buildPlace, createDeferred } from '../../support/builders';
 import { PLACE_LINK, renderDetail } from '../../support/detail';
 import { DIRECTIONS_URL, PREMIUM_ROUTE, renderDirections } from '../../support/directions';
 import { advanceFrame, isInCameraRegion, renderMap, showMap } from '../../support/map';
 import { buildPhotos, buildReview, stubPlaceDetail } from '../../support/places';
-import {
-  buildPlaces,
-  expireSession,
-  pressSubscribe,
-  renderPremium,
-  restartApp,
-} from '../../support/premium';
+import { buildPlaces, expireSession, pressSubscribe, renderPremium } from '../../support/premium';
 import { server, stallRequests, stubRoutes, stubSearch } from '../../support/server';
 import { services, setOnline } from '../../support/services';
 
@@ -108,7 +109,7 @@ describe('cached Premium content', () => {
     await setOnline(false);
     await signOut();
 
-    await openTab(url);
+    await navigateTo(url);
     expect(screen.getByText(lockedText)).toBeOnTheScreen();
     expect(screen.queryByText(premiumText)).toBeNull();
   });
@@ -120,7 +121,7 @@ describe('cached Premium content', () => {
     await setOnline(false);
     await signOut();
 
-    await openTab('/');
+    await navigateTo('/');
     expect(screen.getByText(/^20 places within 3 km/)).toBeOnTheScreen();
   });
 

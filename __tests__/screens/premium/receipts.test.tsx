@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
-import { delayResponse, openTab, signInAs, signOut } from '../../support/account';
+import { delayResponse, switchAccount } from '../../support/account';
 import { stubAccountRoutes } from '../../support/accountServer';
-import { advanceTime, pressControl } from '../../support/app';
+import { advanceTime, navigateTo, pressControl, restartApp } from '../../support/app';
 import { EXPIRES_AT, receiptOwners } from '../../support/billingServer';
 import {
   ACTIVE_STATUS,
@@ -11,7 +11,6 @@ import {
   pressSubscribe,
   renderAndSubscribe,
   renderPaywall,
-  restartApp,
   stubPurchase,
   stubSubscription,
 } from '../../support/premium';
@@ -19,11 +18,6 @@ import { getRequests, server } from '../../support/server';
 import { returnToForeground } from '../../support/services';
 
 const RETRY_INTERVAL_MS = 30_000;
-
-async function switchAccount(subject) {
-  await signOut();
-  await signInAs(subject);
-}
 
 /** Subscribes while uploads fail, and then lets the server accept them again. */
 async function subscribeDuringOutage() {
@@ -125,7 +119,7 @@ describe('after a purchase on this device', () => {
   });
 
   test('deleting the account erases its entitlement and subscription', async () => {
-    await openTab('/profile');
+    await navigateTo('/profile');
     await pressControl('Delete account');
     await pressControl('Delete my account');
 

@@ -1,8 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, pressHeart, renderSignedIn, signInAs, signOut } from '../../support/account';
+import { pressHeart, renderSignedIn, signInAs, signOut } from '../../support/account';
 import { getAccount, getSessionTokens } from '../../support/accountServer';
-import { getPlaceNames, killApp, pressControl, readStorage, renderApp } from '../../support/app';
+import {
+  getPlaceNames,
+  killApp,
+  navigateTo,
+  pressControl,
+  readStorage,
+  renderApp,
+} from '../../support/app';
 import { buildFavorite } from '../../support/favorites';
 import { getRequests, server } from '../../support/server';
 import { services } from '../../support/services';
@@ -11,16 +18,22 @@ const renderProfile = () =>
   renderSignedIn({ url: '/profile', favorites: [buildFavorite('Sarrasin')] });
 
 async function confirmDeletion() {
-  await openTab('/profile');
+  await navigateTo('/profile');
   await pressControl('Delete account');
   await pressControl('Delete my account');
 }
 
-test('signing out revokes the session and deletes its token', async () => {
+test('signing out revokes the session', async () => {
   await renderProfile();
   await signOut();
 
   expect(getSessionTokens()).toEqual([]);
+});
+
+test('signing out deletes the stored token', async () => {
+  await renderProfile();
+  await signOut();
+
   expect(await services.tokenStorage.getToken()).toBeNull();
 });
 
@@ -29,7 +42,7 @@ test('signing out keeps a local copy, even when the server is unreachable', asyn
   server.onDelete('/auth/session').networkError();
   await signOut();
 
-  await openTab('/favorites');
+  await navigateTo('/favorites');
   expect(screen.getByText('On this phone only')).toBeOnTheScreen();
   expect(getPlaceNames()).toEqual(['Sarrasin']);
 });
@@ -46,7 +59,7 @@ test("deletion leaves none of the account's data or queued changes on the phone"
   getAccount().favorites = [buildFavorite('Sarrasin'), buildFavorite('Komorebi')];
   await renderApp({ diets: ['kosher'] });
   await signInAs();
-  await openTab('/favorites');
+  await navigateTo('/favorites');
   server.onDelete('/me/favorites').networkError();
   await pressHeart('Komorebi');
 
@@ -62,6 +75,6 @@ test('a failed deletion says so and keeps the favorites', async () => {
 
   await confirmDeletion();
   expect(await screen.findByText(/We couldn't delete your account/)).toBeOnTheScreen();
-  await openTab('/favorites');
+  await navigateTo('/favorites');
   expect(getPlaceNames()).toEqual(['Sarrasin']);
 });

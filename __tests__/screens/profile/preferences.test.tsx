@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab } from '../../support/account';
-import { pressControl, renderApp } from '../../support/app';
+import { navigateTo, pressControl, renderApp } from '../../support/app';
 import { getLastParams, SERVER_URL } from '../../support/server';
 import { services } from '../../support/services';
 
@@ -15,14 +14,14 @@ test.each([
   await pressControl('Halal', 'checkbox');
   await pressControl(buttonName);
 
-  await openTab('/');
+  await navigateTo('/');
   expect(getLastParams('/places/search').diets).toBe(expectedDiets);
 });
 
 test('the chosen units apply to distances', async () => {
   await pressControl('Miles', 'radio');
 
-  await openTab('/');
+  await navigateTo('/');
   expect(await screen.findByText(/790 ft/)).toBeOnTheScreen();
 });
 

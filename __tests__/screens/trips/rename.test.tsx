@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getAccount } from '../../support/accountServer';
-import { advanceTime, killApp, launchApp, pressControl } from '../../support/app';
+import { advanceTime, pressControl, restartApp } from '../../support/app';
 import { getRequests } from '../../support/server';
 import { setOnline } from '../../support/services';
 import { renderTrips } from '../../support/trips';
@@ -83,8 +83,7 @@ test('an offline rename syncs after a restart', async () => {
   await setOnline(false);
   await typeName('Lyon');
   await pressControl('Save');
-  await killApp();
-  await launchApp();
+  await restartApp();
   await setOnline(true);
   await advanceTime(0);
 

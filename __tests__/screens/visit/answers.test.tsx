@@ -3,10 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { pressControl } from '../../support/app';
 import { buildTag } from '../../support/builders';
 import { renderDetail } from '../../support/detail';
+import { getRequestBodies } from '../../support/server';
 import { services } from '../../support/services';
 import {
   getRadio,
-  getRequestBodies,
   RATING_ENDPOINT,
   renderVisitSheet,
   signInFromSheet,
@@ -79,11 +79,17 @@ test.each([
   ]);
 });
 
-test('each answer and the submission play a haptic', async () => {
+test('each answer plays a haptic', async () => {
   await renderVisitSheet();
   await submitVisit('Confirm Vegan');
 
   expect(services.haptics.playImpact).toHaveBeenCalledTimes(2);
+});
+
+test('the submission plays the success haptic', async () => {
+  await renderVisitSheet();
+  await submitVisit('Confirm Vegan');
+
   expect(services.haptics.playSuccess).toHaveBeenCalledTimes(1);
 });
 

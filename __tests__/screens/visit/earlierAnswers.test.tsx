@@ -2,12 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { advanceTime, pressControl } from '../../support/app';
 import { createDeferred } from '../../support/builders';
-import { server } from '../../support/server';
+import { getRequestBodies, server } from '../../support/server';
 import {
   buildContribution,
   CONTRIBUTION_ENDPOINT,
   getRadio,
-  getRequestBodies,
   renderVisitSheet,
   stubContribution,
   submitVisit,

@@ -47,12 +47,18 @@ describe('the Add a photo sheet', () => {
     await pressControl(/Add a photo/);
   });
 
-  test('uploads the photo with its kind, and says that it awaits approval', async () => {
+  test('uploads the photo with its kind', async () => {
     await pressControl('Choose a photo');
     await pressControl('Certificate', 'radio');
     await pressControl('Send photo');
 
     expect(getRequests(UPLOAD_ENDPOINT)[0].data.getAll('kind')).toEqual(['certificate']);
+  });
+
+  test('says that an uploaded photo awaits approval', async () => {
+    await pressControl('Choose a photo');
+    await pressControl('Send photo');
+
     expect(screen.getByTestId('toast')).toHaveTextContent(/once it's approved/);
   });
 
