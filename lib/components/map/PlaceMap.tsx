@@ -1,9 +1,11 @@
+import { clsx } from 'clsx';
 import { type ReactNode, useCallback, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import type { Place } from '@/lib/api/schema';
 import { IconButton } from '@/lib/components/ui';
 import { useBackAction } from '@/lib/hooks/useBackAction';
+import { getDirection } from '@/lib/i18n';
 import type { MapCamera, MapViewProps } from '@/lib/services/map/types';
 import { useServices } from '@/lib/services/services';
 import { useLocationStore } from '@/lib/stores/locationStore';
@@ -84,7 +86,11 @@ export function PlaceMap({
           <IconButton
             icon="crosshairs-gps"
             label={recenterLabel}
-            className="m-3.5 self-end rounded-full border border-border bg-card"
+            // On the right in both directions, because Google's logo must stay visible on the left.
+            className={clsx(
+              'm-3.5 rounded-full border border-border bg-card',
+              getDirection() === 'rtl' ? 'self-start' : 'self-end',
+            )}
             style={FLOATING_STYLE}
             onPress={() => {
               clearSelection();

@@ -74,15 +74,18 @@ function Row({ label, free, premium, ...props }: RowProps) {
 
   return (
     <View accessible className="flex-row flex-wrap" {...props}>
-      <View className={clsx('justify-center px-3.5 py-1.5', isLargeText ? 'w-full' : 'w-[57%]')}>
+      <View
+        className={clsx('justify-center py-1.5', isLargeText ? 'w-full' : 'w-1/2')}
+        style={{ paddingStart: 14 }}
+      >
         <Text variant="small">{label}</Text>
       </View>
-      <View className="min-h-8 flex-[2] justify-center">
+      <View className="min-h-8 flex-[4] justify-center">
         <Text variant="small" color="muted" className="text-center">
           {free}
         </Text>
       </View>
-      <View className="flex-[3] justify-center bg-accent-tint px-1">
+      <View className="flex-[5] justify-center bg-accent-tint px-0.5">
         <Text variant="smallStrong" color="accent" className="text-center">
           {premium}
         </Text>
