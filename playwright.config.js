@@ -25,7 +25,7 @@ module.exports = defineConfig({
       args: ['--font-render-hinting=none'],
     },
     viewport: { width: 390, height: 844 },
-    locale: 'en-IE',
+    locale: `${process.env.SCREENSHOT_LANGUAGE ?? 'en'}-IE`,
     timezoneId: 'Europe/Paris',
     geolocation: { latitude: 48.8566, longitude: 2.3522 },
     permissions: ['geolocation'],

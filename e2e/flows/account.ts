@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { getControl, pressControl } from './controls';
+import { localizePart } from '../support/language';
 import { expect } from '../support/test';
 
 export function openTab(page, name) {
@@ -18,6 +19,6 @@ export async function signIn(page, { subject = randomUUID(), provider = 'Google'
   await openTab(page, 'Profile');
   await pressControl(page, `Sign in with ${provider}`);
   await pickAccount(page, subject);
-  await expect(page.getByTestId('profile-account')).toContainText('Synced');
+  await expect(page.getByTestId('profile-account')).toContainText(localizePart('Synced'));
   return subject;
 }

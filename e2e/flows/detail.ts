@@ -1,4 +1,4 @@
-import { getControl } from './controls';
+import { getControl, getDirectionSign } from './controls';
 import { expect } from '../support/test';
 
 const TOUCH_STEP_COUNT = 12;
@@ -35,8 +35,11 @@ async function moveTouches(page, getPositions, { shouldRelease }) {
   if (shouldRelease) await dispatchTouches('touchEnd', []);
 }
 
-export function swipeToNextPhoto(page) {
-  return moveTouches(page, (progress) => [320 - 240 * progress], { shouldRelease: true });
+export async function swipeToNextPhoto(page) {
+  const sign = await getDirectionSign(page);
+  await moveTouches(page, (progress) => [200 + sign * (120 - 240 * progress)], {
+    shouldRelease: true,
+  });
 }
 
 /** Drags the photos by `distance`, and drifts back a little before the release. */

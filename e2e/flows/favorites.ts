@@ -1,4 +1,4 @@
-import { getControl, pressControl } from './controls';
+import { getControl, getDirectionSign, pressControl } from './controls';
 import { SERVER_URL } from '../support/addresses';
 
 export function pressHeart(page, name) {
@@ -20,7 +20,9 @@ export async function swipeRow(page, name) {
   await row.hover();
   const { x, y, width, height } = await row.boundingBox();
   await page.mouse.down();
-  await page.mouse.move(x + width / 2 - 100, y + height / 2, { steps: 10 });
+  await page.mouse.move(x + width / 2 - 100 * (await getDirectionSign(page)), y + height / 2, {
+    steps: 10,
+  });
   await page.mouse.up();
 }
 

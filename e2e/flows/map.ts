@@ -13,7 +13,7 @@ export async function openMap(page, diets = []) {
 
 /** Returns the markers that stand for one place each. */
 export function getPins(page) {
-  return page.getByTestId('map-marker').and(page.getByLabel(/, /));
+  return page.getByTestId('map-marker').and(page.getByLabel(/[,،、]/));
 }
 
 /** Drags the map to the right, from its bottom corner, where no pin is. */

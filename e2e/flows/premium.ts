@@ -2,6 +2,7 @@ import { openTab, pickAccount } from './account';
 import { pressControl } from './controls';
 import { openExplore } from './explore';
 import { SERVER_URL } from '../support/addresses';
+import { localizePart } from '../support/language';
 import { expect } from '../support/test';
 
 export async function openPaywall(page) {
@@ -20,7 +21,7 @@ export async function startPurchase(page, subject) {
 export async function buyPremium(page, subject) {
   await startPurchase(page, subject);
   await pressControl(page, 'Confirm purchase');
-  await expect(page.getByText('Welcome to Premium')).toBeVisible();
+  await expect(page.getByText(localizePart('Welcome to Premium'))).toBeVisible();
   await pressControl(page, 'Continue');
 }
 

@@ -4,6 +4,7 @@ import { openFirstPlace, scrollToSection } from '../flows/detail';
 import { openExplore } from '../flows/explore';
 import { failRequests, setOnline, stallRequests, transformResponses } from '../flows/network';
 import { captureScreen } from '../support/capture';
+import { localizePart } from '../support/language';
 import { expect, test } from '../support/test';
 
 const DIRECTIONS = '/directions?*';
@@ -38,7 +39,7 @@ test('photo viewer', async ({ page }) => {
   await pressControl(page, /View photos/);
   await captureScreen(page, 'photos', 'Photo by');
   await pressControl(page, 'Next photo');
-  const errorSlide = page.getByText("Couldn't load this photo").locator('..');
+  const errorSlide = page.getByText(localizePart("Couldn't load this photo")).locator('..');
   await expect(errorSlide).toBeInViewport({ ratio: 1 });
   await captureScreen(page, 'photos-error', "Couldn't load this photo");
 });

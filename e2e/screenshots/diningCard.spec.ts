@@ -2,6 +2,7 @@ import { openTab } from '../flows/account';
 import { pressControl } from '../flows/controls';
 import { openExplore } from '../flows/explore';
 import { captureScreen } from '../support/capture';
+import { localizePart } from '../support/language';
 import { test } from '../support/test';
 
 test('in the languages of the staff', async ({ page }) => {
@@ -11,7 +12,7 @@ test('in the languages of the staff', async ({ page }) => {
   await pressControl(page, 'العربية', 'radio');
   await captureScreen(page, 'dining-card-ar', 'قيود غذائية');
   await pressControl(page, 'Français', 'radio');
-  await page.getByText('machine-translated').scrollIntoViewIfNeeded();
+  await page.getByText(localizePart('machine-translated')).last().scrollIntoViewIfNeeded();
   await captureScreen(page, 'dining-card-fr-end', 'Quels plats');
 });
 

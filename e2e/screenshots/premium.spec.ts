@@ -6,6 +6,7 @@ import { failRequests, setOnline, stallRequests } from '../flows/network';
 import { completeOnboarding } from '../flows/onboarding';
 import { openPaywall, openPlaceWithLockedContent, startPurchase } from '../flows/premium';
 import { captureScreen } from '../support/capture';
+import { localizePart } from '../support/language';
 import { expect, test } from '../support/test';
 
 test.describe('Paywall', () => {
@@ -58,17 +59,17 @@ test('locked photos and reviews', async ({ page }) => {
   await pressControl(page, 'Next photo');
   await pressControl(page, 'Next photo');
   const lockedPage = getControl(page, 'Photos', 'slider')
-    .getByText(/with Premium/)
+    .getByText(localizePart(/with Premium/))
     .locator('..');
   await expect(lockedPage).toBeInViewport({ ratio: 1 });
   await captureScreen(page, 'photos-locked', 'Unlock photos');
   await pressControl(page, 'Close');
   await swipeToNextPhoto(page);
-  await expect(page.getByText('2 / 2')).toBeVisible();
+  await expect(getControl(page, 'View photos')).toHaveText(/2\D+2/);
   await swipeToNextPhoto(page);
   await expect(lockedPage).toBeInViewport({ ratio: 1 });
   await captureScreen(page, 'detail-locked-photos', 'Unlock photos');
-  await page.getByText(/more reviews? with/).scrollIntoViewIfNeeded();
+  await page.getByText(localizePart(/more reviews? with/)).scrollIntoViewIfNeeded();
   await captureScreen(page, 'detail-locked-reviews', /more reviews? with/);
 });
 

@@ -16,7 +16,7 @@ test('signed out', async ({ page }) => {
   await captureScreen(page, 'dev-account-picker', 'Another account');
   await pressControl(page, 'Simulate a failure');
   await captureScreen(page, 'profile-sign-in-failed', "couldn't sign you in");
-  await pressControl(page, /Vegan, Gluten-free/);
+  await pressControl(page, /Every search starts/);
   await captureScreen(page, 'profile-diets', 'Pick any that apply');
 });
 

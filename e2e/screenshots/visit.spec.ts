@@ -31,7 +31,7 @@ test('I Ate Here', async ({ page }) => {
   for (const choice of ['4 stars out of 5', 'Confirm Vegan', 'Reject Gluten-free']) {
     await pressControl(page, choice, 'radio');
   }
-  await pressControl(page, /vegan\? Yes/, 'checkbox');
+  await pressControl(page, /Yes$/, 'checkbox');
   await captureScreen(page, 'visit', 'Very good');
   await pressControl(page, 'Add another diet');
   await getControl(page, 'Add a menu or certificate photo').last().scrollIntoViewIfNeeded();

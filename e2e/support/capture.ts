@@ -1,3 +1,4 @@
+import { LANGUAGE, localizePart } from './language';
 import { expect } from './test';
 
 // Each device starts in the theme that is already set: a theme change can be missed while the app
@@ -17,17 +18,26 @@ const DEVICES = [
 /** Lets layout, photo fades and animations finish. */
 const SETTLE_MS = 500;
 
-/** Waits for `expectedText`, then saves screenshots/<name>-<width>-<theme>.png for each device. */
+/**
+ * Waits for `expectedText`, then saves screenshots/<name>-<width>-<theme>.png for each device.
+ * Other languages are saved in screenshots/<language>/, in the light theme only.
+ */
 export async function captureScreen(page, name, expectedText) {
-  await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
+  await expect(
+    page.getByText(localizePart(expectedText)).filter({ visible: true }).first(),
+  ).toBeVisible();
+  const isEnglish = LANGUAGE === 'en';
+  const outputDirectory = isEnglish ? 'screenshots' : `screenshots/${LANGUAGE}`;
   const devTools = await page.context().newCDPSession(page);
   for (const { viewport, insets, colorSchemes } of DEVICES) {
     await page.setViewportSize(viewport);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
-    for (const colorScheme of colorSchemes) {
+    for (const colorScheme of isEnglish ? colorSchemes : ['light']) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(SETTLE_MS);
-      await page.screenshot({ path: `screenshots/${name}-${viewport.width}-${colorScheme}.png` });
+      await page.screenshot({
+        path: `${outputDirectory}/${name}-${viewport.width}-${colorScheme}.png`,
+      });
     }
   }
 }

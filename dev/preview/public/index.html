@@ -40,6 +40,10 @@
       .text-left.text-right {
         text-align: var(--line-end);
       }
+      /* Gestures on a phone pass through an invisible view, such as a swipe row's unused side. */
+      [style*='opacity: 0;'] {
+        pointer-events: none !important;
+      }
       input:focus,
       textarea:focus {
         outline: none;
