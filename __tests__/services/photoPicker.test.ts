@@ -3,6 +3,7 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import { devicePhotoPicker } from '@/lib/services/photoPicker';
 
 jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
   launchCameraAsync: async () => ({ assets: [{ uri: 'file:///photo.heic' }] }),
   launchImageLibraryAsync: async () => ({ canceled: true, assets: null }),
 }));
