@@ -1,13 +1,11 @@
 package hours
 
 import (
-	"encoding/json"
 	"slices"
 	"testing"
 	"time"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 )
 
 func TestStatusUsesZoneOfPlace(t *testing.T) {
@@ -101,20 +99,5 @@ func TestInvalidZoneMeansUnknownStatus(t *testing.T) {
 	for _, zone := range []string{"", "Local", "Mars/Olympus"} {
 		availability := Schedule{TimeZone: zone, Regular: alwaysOpen}.ComputeAvailability(buildJanuaryInstant(11, 1200))
 		assert.Equal(t, Availability{OpenIntervals: []Interval{}}, availability, "zone %q", zone)
-	}
-}
-
-func TestJSONKeepsAbsentAndEmptyPeriodsApart(t *testing.T) {
-	for _, expected := range []Schedule{
-		{},
-		buildLondonSchedule([]Period{}, nil),
-		buildLondonSchedule(nil, []Period{}),
-		buildLondonSchedule(alwaysOpen, []Period{buildJanuaryPeriod(11, 0, 17, 2359)}),
-	} {
-		encoded, err := json.Marshal(expected)
-		require.NoError(t, err)
-		var actual Schedule
-		require.NoError(t, json.Unmarshal(encoded, &actual))
-		assert.Equal(t, expected, actual)
 	}
 }

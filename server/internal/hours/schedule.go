@@ -7,14 +7,14 @@ import "time"
 // means unknown and empty means never open.
 type Schedule struct {
 	// TimeZone is an IANA name. Without a valid one the open status is unknown.
-	TimeZone string `json:"timeZone"`
+	TimeZone string
 	// Regular is the usual week.
-	Regular []Period `json:"regular"`
+	Regular []Period
 	// Current has dated periods, holidays included. It overrides Regular for seven days from the
 	// local date of FetchedAt.
-	Current []Period `json:"current"`
+	Current []Period
 	// FetchedAt is when the provider returned Current.
-	FetchedAt time.Time `json:"fetchedAt,omitzero"`
+	FetchedAt time.Time
 }
 
 // Period is one opening, in Google's wire format. Without Close the place is always open.

@@ -2,7 +2,9 @@ package hours
 
 import (
 	"encoding/json"
-	"slices"
+	"time"
+
+	"sumac/internal/sliceutil"
 )
 
 // noClose stands for the absent Close of a packed period.
@@ -12,22 +14,22 @@ const noClose = -1
 // faster than decoding Google's nested objects, and a search decodes a thousand periods.
 type packedPeriod [2]int64
 
-// plainSchedule is Schedule without its JSON methods.
-type plainSchedule Schedule
-
-// storedSchedule is the JSON form of a Schedule. Each list of periods is either packed or plain.
+// storedSchedule is the JSON form of a Schedule.
 type storedSchedule struct {
-	plainSchedule
-	PackedRegular []packedPeriod `json:"packedRegular,omitempty"`
-	PackedCurrent []packedPeriod `json:"packedCurrent,omitempty"`
+	TimeZone      string         `json:"timeZone"`
+	PackedRegular []packedPeriod `json:"packedRegular,omitzero"`
+	PackedCurrent []packedPeriod `json:"packedCurrent,omitzero"`
+	FetchedAt     time.Time      `json:"fetchedAt,omitzero"`
 }
 
 // MarshalJSON implements json.Marshaler.
 func (s Schedule) MarshalJSON() ([]byte, error) {
-	stored := storedSchedule{plainSchedule(s), packPeriods(s.Regular), packPeriods(s.Current)}
-	// Slicing keeps the difference between a nil list and an empty one.
-	stored.Regular, stored.Current = s.Regular[:0], s.Current[:0]
-	return json.Marshal(stored)
+	return json.Marshal(storedSchedule{
+		TimeZone:      s.TimeZone,
+		PackedRegular: convertPeriods(s.Regular, packPeriod),
+		PackedCurrent: convertPeriods(s.Current, packPeriod),
+		FetchedAt:     s.FetchedAt,
+	})
 }
 
 // UnmarshalJSON implements json.Unmarshaler.
@@ -36,33 +38,35 @@ func (s *Schedule) UnmarshalJSON(data []byte) error {
 	if err := json.Unmarshal(data, &stored); err != nil {
 		return err
 	}
-	*s = Schedule(stored.plainSchedule)
-	s.Regular = appendUnpacked(s.Regular, stored.PackedRegular)
-	s.Current = appendUnpacked(s.Current, stored.PackedCurrent)
+	*s = Schedule{
+		TimeZone:  stored.TimeZone,
+		Regular:   convertPeriods(stored.PackedRegular, unpackPeriod),
+		Current:   convertPeriods(stored.PackedCurrent, unpackPeriod),
+		FetchedAt: stored.FetchedAt,
+	}
 	return nil
 }
 
-func packPeriods(periods []Period) []packedPeriod {
-	packed := make([]packedPeriod, len(periods))
-	for index, period := range periods {
-		packed[index] = packedPeriod{packPoint(period.Open), noClose}
-		if period.Close != nil {
-			packed[index][1] = packPoint(*period.Close)
-		}
+// convertPeriods keeps nil, which means unknown, apart from empty, which means never open.
+func convertPeriods[From, To any](periods []From, convert func(From) To) []To {
+	if periods == nil {
+		return nil
 	}
-	return packed
+	return sliceutil.Map(periods, convert)
 }
 
-func appendUnpacked(periods []Period, packed []packedPeriod) []Period {
-	periods = slices.Grow(periods, len(packed))
-	for _, points := range packed {
-		period := Period{Open: unpackPoint(points[0])}
-		if points[1] != noClose {
-			period.Close = new(unpackPoint(points[1]))
-		}
-		periods = append(periods, period)
+func packPeriod(period Period) packedPeriod {
+	if period.Close == nil {
+		return packedPeriod{packPoint(period.Open), noClose}
 	}
-	return periods
+	return packedPeriod{packPoint(period.Open), packPoint(*period.Close)}
+}
+
+func unpackPeriod(points packedPeriod) Period {
+	if points[1] == noClose {
+		return Period{Open: unpackPoint(points[0])}
+	}
+	return Period{Open: unpackPoint(points[0]), Close: new(unpackPoint(points[1]))}
 }
 
 // packPoint returns the decimal digits YYYYMMDD T D HHMM: the date or zeros, 1 if point is

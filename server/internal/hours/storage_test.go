@@ -35,10 +35,17 @@ func TestAnyPeriodsSurviveStorage(t *testing.T) {
 	})
 }
 
-func TestStoredPlainPeriodsAreRead(t *testing.T) {
-	var schedule Schedule
-
-	require.NoError(t, json.Unmarshal([]byte(`{"regular":[{"open":{"day":1,"hour":9,"minute":30}}]}`), &schedule))
-
-	assert.Equal(t, Schedule{Regular: []Period{{Open: Point{Day: 1, Hour: 9, Minute: 30}}}}, schedule)
+func TestJSONKeepsAbsentAndEmptyPeriodsApart(t *testing.T) {
+	for _, expected := range []Schedule{
+		{},
+		buildLondonSchedule([]Period{}, nil),
+		buildLondonSchedule(nil, []Period{}),
+		buildLondonSchedule(alwaysOpen, []Period{buildJanuaryPeriod(11, 0, 17, 2359)}),
+	} {
+		encoded, err := json.Marshal(expected)
+		require.NoError(t, err)
+		var actual Schedule
+		require.NoError(t, json.Unmarshal(encoded, &actual))
+		assert.Equal(t, expected, actual)
+	}
 }
