@@ -20,6 +20,7 @@ export default function ExploreScreen() {
   const isOffline = !useIsOnline();
   const [viewMode, setViewMode] = useState<ViewMode>('list');
 
+  const mapCenter = viewMode === 'map' ? placeSearch.center : null;
   const banners = (
     <>
       <DietOverrideBar />
@@ -33,22 +34,20 @@ export default function ExploreScreen() {
         <AreaButton area={placeSearch.state.search?.area ?? selectedArea} disabled={isOffline} />
         <ViewToggle value={viewMode} onChange={setViewMode} />
       </View>
-      {/* Many active chips in large text would otherwise leave no room for the results. */}
+      {/* Many chips and banners in large text would otherwise leave no room for the results. */}
       <ScrollView alwaysBounceVertical={false} className="max-h-[60%] shrink-0 grow-0">
         <DietChips disabled={isOffline} />
         <FilterChips disabled={isOffline} />
+        {!mapCenter && banners}
       </ScrollView>
-      {viewMode === 'map' && placeSearch.center ? (
+      {mapCenter ? (
         <View className="mt-1.5 flex-1">
-          <ResultMap {...placeSearch} center={placeSearch.center} banners={banners} />
+          <ResultMap {...placeSearch} center={mapCenter} banners={banners} />
         </View>
       ) : (
-        <>
-          {banners}
-          <View className="flex-1 overflow-hidden">
-            <SearchContent {...placeSearch} />
-          </View>
-        </>
+        <View className="flex-1 overflow-hidden">
+          <SearchContent {...placeSearch} />
+        </View>
       )}
     </Screen>
   );

@@ -17,14 +17,14 @@ export async function openFirstPlace(page) {
  * Moves fingers across the photos on screen, to the x positions that `getPositions` returns for a
  * progress from 0 to 1. Explicit timestamps keep their velocity the same on a busy machine.
  */
-async function moveTouches(page, getPositions, { shouldRelease }) {
+async function moveTouches(page, getPositions, { shouldRelease, stepSeconds = FRAME_SECONDS }) {
   const devTools = await page.context().newCDPSession(page);
   const { y, height } = await getControl(page, 'Photos', 'slider').boundingBox();
   let timestamp = Date.now() / 1_000;
   const dispatchTouches = (type, positions) =>
     devTools.send('Input.dispatchTouchEvent', {
       type,
-      timestamp: (timestamp += FRAME_SECONDS),
+      timestamp: (timestamp += stepSeconds),
       touchPoints: positions.map((x, id) => ({ id, x, y: y + height / 2 })),
     });
 
@@ -42,10 +42,10 @@ export async function swipeToNextPhoto(page) {
   });
 }
 
-/** Drags the photos by `distance`, and drifts back a little before the release. */
-export function dragPhotos(page, distance) {
-  const getPositions = (progress) => [340 - distance * Math.min(1, 4 * progress) + 10 * progress];
-  return moveTouches(page, getPositions, { shouldRelease: true });
+/** So slow that the release has no velocity. */
+export function dragToNextPhoto(page) {
+  const getPositions = (progress) => [340 - 320 * progress];
+  return moveTouches(page, getPositions, { shouldRelease: true, stepSeconds: 1 });
 }
 
 /** Spreads two fingers and keeps them down. */

@@ -1,5 +1,5 @@
 import { getControl, pressControl } from '../flows/controls';
-import { dragPhotos, openFirstPlace, startPinch, swipeToNextPhoto } from '../flows/detail';
+import { dragToNextPhoto, openFirstPlace, startPinch, swipeToNextPhoto } from '../flows/detail';
 import { openExplore } from '../flows/explore';
 import { SERVER_URL } from '../support/addresses';
 import { expect, test } from '../support/test';
@@ -54,8 +54,8 @@ test.describe('photos', () => {
     await expect(secondPhoto).toBeInViewport({ ratio: 0.99 });
   });
 
-  test('a drag that stops past halfway turns the page', async ({ page }) => {
-    await dragPhotos(page, 280);
+  test('a slow drag past halfway turns the page', async ({ page }) => {
+    await dragToNextPhoto(page);
     await expect(page.getByText('2 / 2')).toBeVisible();
   });
 

@@ -29,6 +29,12 @@ const TEXT_VARIANTS = {
 /** Relative to the font size. Phones clip a glyph that is taller than its line. */
 const MIN_LINE_HEIGHTS: Record<Script, number> = { latin: 1.2, japanese: 1.4, arabic: 1.55 };
 
+const MAX_FONT_SCALE = 2;
+/** As in both systems' own text styles, headings grow less than body text. */
+const MAX_FONT_SIZE = 38;
+/** A header that never scrolls must leave room for the content above the keyboard. */
+export const MAX_HEADER_SCALE = 1.3;
+
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 /**
@@ -45,4 +51,8 @@ export function getFontStyle(variant: TextVariant, language: Language): TextStyl
 export function getLineHeight(variant: TextVariant, language: Language): number {
   const { fontSize, lineHeight } = TEXT_VARIANTS[variant];
   return Math.max(lineHeight, Math.round(fontSize * MIN_LINE_HEIGHTS[LANGUAGES[language].script]));
+}
+
+export function getMaxFontScale(variant: TextVariant): number {
+  return Math.min(MAX_FONT_SCALE, MAX_FONT_SIZE / TEXT_VARIANTS[variant].fontSize);
 }

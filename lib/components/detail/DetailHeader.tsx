@@ -6,6 +6,7 @@ import type { Place } from '@/lib/api/schema';
 import { HeartButton } from '@/lib/components/favorites/HeartButton';
 import { BackButton, LightStatusBar, Text } from '@/lib/components/ui';
 import { FIXED_COLORS } from '@/lib/theme/colors';
+import { MAX_HEADER_SCALE } from '@/lib/theme/typography';
 
 import { ShareButton } from './ShareButton';
 import { useDetailDimensions } from './useDetailDimensions';
@@ -41,7 +42,12 @@ export function DetailHeader({ place, appearance }: DetailHeaderProps) {
         {/* Screen readers get the name from the heading below. */}
         <Animated.View aria-hidden style={[styles.title, getFadeStyle(appearance === 'titled')]}>
           {isSolid && (
-            <Text testID="detail-header-title" variant="subheading" numberOfLines={1}>
+            <Text
+              testID="detail-header-title"
+              variant="subheading"
+              maxFontSizeMultiplier={MAX_HEADER_SCALE}
+              numberOfLines={1}
+            >
               {place.name}
             </Text>
           )}

@@ -22,7 +22,7 @@ export function ResultSummary({ search }: { search: CompletedSearch }) {
 
   return (
     <View className="gap-0.5 px-gutter pb-2.5 pt-1.5">
-      <View className="flex-row justify-between gap-3">
+      <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text variant="caption" color="muted" className="shrink">
           {summary}
         </Text>

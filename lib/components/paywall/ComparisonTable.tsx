@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 
 import { Card, Icon, Text } from '@/lib/components/ui';
+import { useIsLargeText } from '@/lib/hooks/useIsLargeText';
 import { formatDistance } from '@/lib/i18n/format';
 import { useUnits } from '@/lib/stores/preferencesStore';
 import { MAX_DAILY_DETAIL_OPENS, TIER_LIMITS } from '@/lib/utils/tiers';
 
-import { useIsLargeText } from './useIsLargeText';
+/** What the three columns need at the default text size. */
+export const MIN_TABLE_WIDTH = 320;
 
 export function ComparisonTable() {
   const { t } = useTranslation();
@@ -70,25 +72,27 @@ interface RowProps extends ViewProps {
 }
 
 function Row({ label, free, premium, ...props }: RowProps) {
-  const isLargeText = useIsLargeText();
+  const isLargeText = useIsLargeText(MIN_TABLE_WIDTH);
 
   return (
-    <View accessible className="flex-row flex-wrap" {...props}>
+    <View accessible className={isLargeText ? 'flex-col' : 'flex-row'} {...props}>
       <View
         className={clsx('justify-center py-1.5', isLargeText ? 'w-full' : 'w-1/2')}
         style={{ paddingStart: 14 }}
       >
         <Text variant="small">{label}</Text>
       </View>
-      <View className="min-h-8 flex-[4] justify-center">
-        <Text variant="small" color="muted" className="text-center">
-          {free}
-        </Text>
-      </View>
-      <View className="flex-[5] justify-center bg-accent-tint px-0.5">
-        <Text variant="smallStrong" color="accent" className="text-center">
-          {premium}
-        </Text>
+      <View className={clsx('flex-row', !isLargeText && 'flex-1')}>
+        <View className="min-h-8 flex-[4] justify-center">
+          <Text variant="small" color="muted" className="text-center">
+            {free}
+          </Text>
+        </View>
+        <View className="flex-[5] justify-center bg-accent-tint px-0.5">
+          <Text variant="smallStrong" color="accent" className="text-center">
+            {premium}
+          </Text>
+        </View>
       </View>
     </View>
   );

@@ -3,15 +3,15 @@ import { ScrollView, View } from 'react-native';
 
 import type { Checkout } from '@/lib/hooks/useCheckout';
 import { useIsCompactScreen } from '@/lib/hooks/useIsCompactScreen';
+import { useIsLargeText } from '@/lib/hooks/useIsLargeText';
 import type { PlanSelection } from '@/lib/hooks/usePlans';
 
 import { CheckoutBanner } from './CheckoutBanner';
 import { CheckoutButton } from './CheckoutButton';
-import { ComparisonTable } from './ComparisonTable';
+import { ComparisonTable, MIN_TABLE_WIDTH } from './ComparisonTable';
 import { PaywallHeader } from './PaywallHeader';
 import { PaywallLinks } from './PaywallLinks';
 import { PlanPicker } from './PlanPicker';
-import { useIsLargeText } from './useIsLargeText';
 
 interface OfferViewProps {
   planSelection: PlanSelection;
@@ -22,7 +22,7 @@ interface OfferViewProps {
 export function OfferView({ planSelection, checkout }: OfferViewProps) {
   const { t } = useTranslation();
   const isCompact = useIsCompactScreen();
-  const isLargeText = useIsLargeText();
+  const isLargeText = useIsLargeText(MIN_TABLE_WIDTH);
   const areLinksPinned = !isCompact && !isLargeText;
   const links = <PaywallLinks checkout={checkout} hasPlans={planSelection.status === 'ready'} />;
 

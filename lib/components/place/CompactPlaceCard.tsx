@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { NearbyPlace, Place } from '@/lib/api/schema';
 import { HeartButton } from '@/lib/components/favorites/HeartButton';
 import { Text } from '@/lib/components/ui';
+import { useIsLargeText } from '@/lib/hooks/useIsLargeText';
 import { formatDistance, joinFacts } from '@/lib/i18n/format';
 import { useUnits } from '@/lib/stores/preferencesStore';
 
@@ -34,6 +35,7 @@ export const CompactPlaceCard = memo(function CompactPlaceCard({
 }: CompactPlaceCardProps) {
   const { t } = useTranslation();
   const units = useUnits();
+  const isLargeText = useIsLargeText();
   const location = 'distanceM' in place ? formatDistance(place.distanceM, units) : place.locality;
 
   return (
@@ -53,12 +55,14 @@ export const CompactPlaceCard = memo(function CompactPlaceCard({
       {...rowProps}
     >
       <View className="flex-row gap-3 p-2.5">
-        <PlacePhoto
-          cuisine={place.cuisine}
-          url={place.photoUrl}
-          iconSize={32}
-          className="min-h-[88px] w-[88px] rounded-xl"
-        />
+        {!isLargeText && (
+          <PlacePhoto
+            cuisine={place.cuisine}
+            url={place.photoUrl}
+            iconSize={32}
+            className="min-h-[88px] w-[88px] rounded-xl"
+          />
+        )}
         <View className="flex-1 justify-center">
           <Text variant="bodyStrong" numberOfLines={2} style={CORNER_CLEARANCE} testID="place-name">
             {place.name}

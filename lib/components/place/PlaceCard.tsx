@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { NearbyPlace } from '@/lib/api/schema';
 import { HeartButton } from '@/lib/components/favorites/HeartButton';
 import { Text } from '@/lib/components/ui';
+import { useIsLargeText } from '@/lib/hooks/useIsLargeText';
 import { FACT_SEPARATOR, formatDistance } from '@/lib/i18n/format';
 import { useUnits } from '@/lib/stores/preferencesStore';
 
@@ -17,6 +18,7 @@ import { PlacePhoto } from './PlacePhoto';
 export const PlaceCard = memo(function PlaceCard({ place }: { place: NearbyPlace }) {
   const { t } = useTranslation();
   const units = useUnits();
+  const isLargeText = useIsLargeText();
 
   return (
     <PlaceCardFrame
@@ -30,8 +32,8 @@ export const PlaceCard = memo(function PlaceCard({ place }: { place: NearbyPlace
     >
       <PlacePhoto cuisine={place.cuisine} url={place.photoUrl} className="aspect-[49/20] w-full" />
       <View className="gap-1 px-3.5 pb-3.5 pt-3">
-        <View className="flex-row items-center gap-3">
-          <Text variant="subheading" numberOfLines={2} className="flex-1" testID="place-name">
+        <View className={isLargeText ? 'gap-1' : 'flex-row items-center justify-between gap-3'}>
+          <Text variant="subheading" numberOfLines={2} className="shrink" testID="place-name">
             {place.name}
           </Text>
           <GoogleRating place={place} />

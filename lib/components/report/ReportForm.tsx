@@ -29,10 +29,10 @@ export function ReportForm({ placeId, photoId }: Pick<Report, 'placeId' | 'photo
   const scrollRef = useRef<ScrollView>(null);
   const keyboardHeight = useKeyboardHeight();
 
-  // iOS does not scroll a multiline field into the space that the keyboard leaves.
+  // Keeps the note in view. iOS does not scroll a multiline field above the keyboard.
   useEffect(() => {
-    if (keyboardHeight > 0) scrollRef.current?.scrollToEnd();
-  }, [keyboardHeight, text]);
+    if (keyboardHeight > 0 || (isValidated && isNoteMissing)) scrollRef.current?.scrollToEnd();
+  }, [keyboardHeight, text, isValidated, isNoteMissing]);
 
   function validateForm(): Report | null {
     setIsValidated(true);

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
+import { useIsLargeText } from '@/lib/hooks/useIsLargeText';
 import type { IconName } from '@/lib/theme/icons';
 
 import { Icon } from './Icon';
@@ -21,6 +22,7 @@ interface BannerProps {
 /** An inline notice, announced to screen readers when it appears. */
 export function Banner({ icon, title, message, tone = 'warning', action, className }: BannerProps) {
   const { background, color } = TONES[tone];
+  const isLargeText = useIsLargeText();
   useAnnouncement(title);
 
   return (
@@ -31,8 +33,9 @@ export function Banner({ icon, title, message, tone = 'warning', action, classNa
           {title}
         </Text>
         {message ? <Text variant="caption">{message}</Text> : null}
+        {isLargeText && action}
       </View>
-      {action}
+      {!isLargeText && action}
     </View>
   );
 }

@@ -48,7 +48,7 @@ export function Chip({
     <Touchable
       aria-label={label}
       aria-checked={props.role ? isSelected : undefined}
-      className="min-h-11 min-w-11 max-w-full justify-center"
+      className="min-h-11 min-w-11 max-w-full justify-center py-0.5"
       {...props}
     >
       <View className={getChipClasses({ variant, isSelected, disabled: props.disabled })}>

@@ -5,6 +5,7 @@ import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-ha
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MAX_HEADER_SCALE } from '@/lib/theme/typography';
 import { goBack } from '@/lib/utils/navigation';
 
 import { IconButton } from './IconButton';
@@ -51,7 +52,12 @@ export function Sheet({ title, subtitle, children }: SheetProps) {
               <View collapsable={false} className="px-gutter pb-2 pt-2">
                 <View className="h-1 w-10 self-center rounded-full bg-outline" />
                 <View className="mt-2 flex-row items-center gap-3">
-                  <Text role="heading" variant="heading" className="flex-1">
+                  <Text
+                    role="heading"
+                    variant="heading"
+                    maxFontSizeMultiplier={MAX_HEADER_SCALE}
+                    className="flex-1"
+                  >
                     {title}
                   </Text>
                   <IconButton
@@ -63,7 +69,12 @@ export function Sheet({ title, subtitle, children }: SheetProps) {
                   />
                 </View>
                 {subtitle ? (
-                  <Text variant="small" color="muted" className="-mt-1">
+                  <Text
+                    variant="small"
+                    maxFontSizeMultiplier={MAX_HEADER_SCALE}
+                    color="muted"
+                    className="-mt-1"
+                  >
                     {subtitle}
                   </Text>
                 ) : null}

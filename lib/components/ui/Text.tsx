@@ -3,7 +3,12 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import type { Language } from '@/lib/api/schema';
 import { getLanguage } from '@/lib/i18n';
-import { getFontStyle, getLineHeight, type TextVariant } from '@/lib/theme/typography';
+import {
+  getFontStyle,
+  getLineHeight,
+  getMaxFontScale,
+  type TextVariant,
+} from '@/lib/theme/typography';
 
 // In a right-to-left layout React Native mirrors `left`, but on iOS not the default alignment.
 const getTextClasses = cva('text-left', {
@@ -29,8 +34,6 @@ export interface TextProps extends NativeTextProps, VariantProps<typeof getTextC
 
 export type TextColor = NonNullable<TextProps['color']>;
 
-export const MAX_FONT_SCALE = 2;
-
 /** iOS names a button after all the text in it, hidden or not, and ignores an empty label. */
 export const UNSPOKEN_TEXT_PROPS = { 'aria-hidden': true, 'aria-label': ' ' };
 
@@ -44,7 +47,7 @@ export function Text({
 }: TextProps) {
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       className={getTextClasses({ color, className })}
       style={[
         getFontStyle(variant, language),

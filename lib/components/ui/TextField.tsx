@@ -5,13 +5,13 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { getDirection, getLanguage } from '@/lib/i18n';
 import type { IconName } from '@/lib/theme/icons';
-import { getFontStyle } from '@/lib/theme/typography';
+import { getFontStyle, getMaxFontScale } from '@/lib/theme/typography';
 import { useColors } from '@/lib/theme/useColors';
 
 import { FieldError } from './FieldError';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { MAX_FONT_SCALE, Text } from './Text';
+import { Text } from './Text';
 
 interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur' | 'className'> {
   label: string;
@@ -41,7 +41,7 @@ export function TextField({ label, icon, error, ...props }: TextFieldProps) {
         {icon && <Icon name={icon} color="muted" />}
         <TextInput
           aria-label={label}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={getMaxFontScale('body')}
           placeholderTextColor={colors.muted}
           cursorColor={colors.accent}
           onFocus={() => setIsFocused(true)}

@@ -58,7 +58,7 @@ export function ToastHost() {
               variant="text"
               size="medium"
               label={action.label}
-              className="-mx-3"
+              className="-mx-3 max-w-[60%]"
               onPress={() => {
                 hideToast();
                 action.onPress();
