@@ -27,11 +27,11 @@ function getStaffTexts(language) {
 }
 
 test.each([
-  ['halal', ['lard', 'gelatine', 'stock', 'alcohol', 'mirin', 'frying oil']],
-  ['kosher', ['lard', 'gelatine', 'shrimp', 'juice', 'kitchen is certified', 'frying oil']],
-  ['vegan', ['lard', 'gelatine', 'fish stock', 'ghee', 'eggs', 'honey', 'frying oil']],
-  ['vegetarian', ['chicken stock', 'lard', 'gelatine', 'fish stock', 'cheese', 'frying oil']],
-  ['pescatarian', ['chicken stock', 'lard', 'gelatine', 'frying oil']],
+  ['halal', ['lard', 'gelatin', 'stock', 'alcohol', 'mirin', 'frying oil']],
+  ['kosher', ['lard', 'gelatin', 'shrimp', 'juice', 'kitchen is certified', 'frying oil']],
+  ['vegan', ['lard', 'gelatin', 'fish stock', 'ghee', 'eggs', 'honey', 'frying oil']],
+  ['vegetarian', ['chicken stock', 'lard', 'gelatin', 'fish stock', 'cheese', 'frying oil']],
+  ['pescatarian', ['chicken stock', 'lard', 'gelatin', 'frying oil']],
   ['gluten_free', ['wheat', 'barley', 'rye', 'soy sauce', 'crumbs away', 'frying oil']],
   ['dairy_free', ['butter', 'ghee', 'whey', 'lactose-free', 'frying oil']],
   ['alcohol_free', ['even in cooked food', 'mirin', 'soy sauces']],

@@ -162,7 +162,7 @@ describe('recentring', () => {
     await renderMap();
     await moveMap(MONTMARTRE);
     clearCameraCommands();
-    await pressControl('Recentre on my location');
+    await pressControl('Recenter on my location');
     await advanceFrame();
 
     expect(isInCameraRegion(PARIS)).toBe(true);
@@ -171,7 +171,7 @@ describe('recentring', () => {
   test('follows a device that has moved since the search', async () => {
     await renderMap();
     services.location.getPosition.mockResolvedValue(MONTMARTRE);
-    await pressControl('Recentre on my location');
+    await pressControl('Recenter on my location');
     await advanceFrame();
 
     expect(isInCameraRegion(MONTMARTRE)).toBe(true);
@@ -181,7 +181,7 @@ describe('recentring', () => {
     await renderMap();
     await selectTokyo();
     await searchMapArea({ lat: 35.66, lng: 139.7 });
-    await pressControl('Recentre on Tokyo');
+    await pressControl('Recenter on Tokyo');
 
     expect(getLastParams('/places/search').centerLat).toBe(TOKYO.lat);
   });

@@ -34,7 +34,7 @@ test('the controls are disabled during a purchase', async () => {
 });
 
 test.each([
-  ['Purchase cancelled', () => services.billing.purchase.mockResolvedValue(null)],
+  ['Purchase canceled', () => services.billing.purchase.mockResolvedValue(null)],
   [
     "The purchase didn't go through",
     () => services.billing.purchase.mockRejectedValue(new Error('declined')),

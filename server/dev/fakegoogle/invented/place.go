@@ -14,11 +14,11 @@ import (
 )
 
 var summaryFormats = []string{
-	"Cosy %s spot known for its %s.",
+	"Cozy %s spot known for its %s.",
 	"Family-run %s kitchen with a following for its %s.",
-	"Bright, casual room serving %s favourites such as %s.",
+	"Bright, casual room serving %s favorites such as %s.",
 	"Modern %s cooking, from small plates to %s.",
-	"Lively neighbourhood %s restaurant where regulars order the %s.",
+	"Lively neighborhood %s restaurant where regulars order the %s.",
 }
 
 // draft is a place under construction, with the facts that keep its parts consistent.

@@ -44,7 +44,7 @@ var positive = sentiment{
 		"Staff answered all my questions about what is %s without having to check.",
 		"So nice to eat %s and have a real choice for once.",
 		"I rang ahead to ask about %s food and they could not have been more helpful.",
-		"Easily my favourite %s meal of the trip.",
+		"Easily my favorite %s meal of the trip.",
 	},
 }
 
