@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, pressControl, renderApp } from '../support/app';
+import { advanceTime, navigateTo, pressControl, renderApp } from '../support/app';
 import { buildPlace } from '../support/builders';
 import { stubSearch } from '../support/server';
 import { services, setOnline } from '../support/services';
@@ -22,23 +22,23 @@ beforeEach(async () => {
 });
 
 test('the count of results is announced once, also after a visit to another tab', async () => {
-  await pressControl('Profile');
-  await pressControl('Explore');
+  await navigateTo('/profile');
+  await navigateTo('/');
 
   expect(countAnnouncements(/^2 /)).toBe(1);
 });
 
 test('a hidden screen announces nothing', async () => {
-  await pressControl('Profile');
+  await navigateTo('/profile');
   await setOnline(false);
 
   expect(countAnnouncements(/Offline/)).toBe(0);
 });
 
 test('a banner that appeared on a hidden screen is announced on return', async () => {
-  await pressControl('Profile');
+  await navigateTo('/profile');
   await setOnline(false);
-  await pressControl('Explore');
+  await navigateTo('/');
 
   expect(countAnnouncements(/Offline/)).toBe(1);
 });
