@@ -23,7 +23,7 @@ Commands:
   create-moderator <email>  Create a moderator, or replace their password. The password is the
                             first line of standard input.
 
-Settings come from the environment: see docs/configuration.md.`
+Settings come from the environment: see docs/operations.md.`
 
 // invocation is what a command receives.
 type invocation struct {

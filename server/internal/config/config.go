@@ -20,7 +20,7 @@ const (
 	SMTPSecurityNone     = "none"
 )
 
-// Config holds every setting. docs/configuration.md describes them, and rules.go constrains them.
+// Config holds every setting. docs/operations.md describes them, and rules.go constrains them.
 type Config struct {
 	DatabaseURL            string `env:"DATABASE_URL"`
 	DatabaseMaxConnections int    `env:"DATABASE_MAX_CONNECTIONS" envDefault:"20"`

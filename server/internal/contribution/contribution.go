@@ -1,4 +1,4 @@
-// Package contribution stores diners' votes and ratings, and recounts them. See docs/votes.md.
+// Package contribution stores diners' votes and ratings, and recounts them. See docs/diet-rules.md.
 package contribution
 
 import (
