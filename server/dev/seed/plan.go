@@ -15,31 +15,9 @@ import (
 )
 
 const (
-	// userCount is the greatest vote count of a scenario.
-	userCount     = 6
 	searchRadiusM = 3000
-)
-
-// scenario is the answers that put one tag in a state.
-type scenario struct {
-	confirmCount int
-	rejectCount  int
-	isWholeMenu  *bool
-	ageInDays    int
-	// stars are the ratings of the first voters.
-	stars []int
-}
-
-var (
-	verified   = scenario{confirmCount: 6, ageInDays: 3, stars: []int{5, 5, 4}}
-	dedicated  = scenario{confirmCount: 3, isWholeMenu: new(true), ageInDays: 12, stars: []int{5, 4}}
-	unverified = scenario{confirmCount: 2, ageInDays: 20}
-	// almostVerified needs one more confirmation.
-	almostVerified = scenario{confirmCount: 4, ageInDays: 20}
-	mixed          = scenario{confirmCount: 2, rejectCount: 1, ageInDays: 45, stars: []int{3}}
-	outdated       = scenario{confirmCount: 1, ageInDays: 450}
-	disputed       = scenario{rejectCount: 3, ageInDays: 30}
-	dinerOnly      = scenario{confirmCount: 1, ageInDays: 7, stars: []int{4}}
+	// placesPerPair is how many places are verified for both diets of a common pair.
+	placesPerPair = 2
 )
 
 // commonDiets gives each diet another on which to show a dispute, because a place with a disputed
@@ -50,6 +28,12 @@ var commonDiets = []struct{ diet, disputedDiet diet.Diet }{
 	{diet.GlutenFree, diet.DairyFree},
 	{diet.Halal, diet.AlcoholFree},
 	{diet.Kosher, diet.DairyFree},
+}
+
+var commonPairs = [][2]diet.Diet{
+	{diet.Vegan, diet.GlutenFree},
+	{diet.Halal, diet.AlcoholFree},
+	{diet.Pescatarian, diet.DairyFree},
 }
 
 type plannedTag struct {
@@ -65,22 +49,28 @@ func (t plannedTag) listVotes() []contribution.Vote {
 	)
 }
 
-// planTags gives every scenario to one of the places nearest to center, for each common diet.
+// planTags verifies the common pairs at the places nearest to center, and then gives every scenario
+// to one more place for each common diet.
 func planTags(ctx context.Context, provider *googlemaps.Client, center geo.Point) ([]plannedTag, error) {
 	candidates, err := fetchCandidates(ctx, provider, center)
 	if err != nil {
 		return nil, err
 	}
-	var tags []plannedTag
-	for _, common := range commonDiets {
+	tags := planPairTags(candidates)
+	var dinerOnlyIDs []string
+	for dietIndex, common := range commonDiets {
+		verified := getVerifiedScenario(dietIndex)
 		scenarios := []scenario{verified, dedicated, unverified, mixed, outdated}
 		if common.diet == diet.Kosher {
 			scenarios = []scenario{verified, dedicated, almostVerified, mixed, outdated}
 		}
-		matches := slices.DeleteFunc(slices.Clone(candidates), func(card place.Card) bool { return !matchesDiet(card, common.diet) })
+		matches := slices.DeleteFunc(slices.Clone(candidates), func(card place.Card) bool {
+			return !matchesDiet(card, common.diet) || hasPlannedTag(tags, card)
+		})
 		// A diner-only tag of any other diet is most plausible on a vegetarian place.
 		untaggedIndex := slices.IndexFunc(candidates, func(card place.Card) bool {
-			return !matchesDiet(card, common.diet) && (common.diet == diet.Vegetarian || matchesDiet(card, diet.Vegetarian))
+			isPlausible := common.diet == diet.Vegetarian || matchesDiet(card, diet.Vegetarian)
+			return isPlausible && !matchesDiet(card, common.diet) && !slices.Contains(dinerOnlyIDs, card.ID)
 		})
 		if untaggedIndex < 0 || len(matches) <= len(scenarios) {
 			return nil, fmt.Errorf("diet %q matches %d of %d places, expected more than %d but not all",
@@ -93,12 +83,35 @@ func planTags(ctx context.Context, provider *googlemaps.Client, center geo.Point
 		tags = append(tags,
 			plannedTag{disputed, matches[len(scenarios)].ID, common.disputedDiet},
 			plannedTag{dinerOnly, candidates[untaggedIndex].ID, common.diet})
+		dinerOnlyIDs = append(dinerOnlyIDs, candidates[untaggedIndex].ID)
 	}
 	return tags, nil
 }
 
-// fetchCandidates returns the distinct restaurants of one provider page for each common diet,
-// nearest first. It bypasses the cache, so that earlier votes do not change the plan.
+func planPairTags(candidates []place.Card) (tags []plannedTag) {
+	for _, pair := range commonPairs {
+		matches := slices.DeleteFunc(slices.Clone(candidates), func(card place.Card) bool {
+			return !matchesDiet(card, pair[0]) || !matchesDiet(card, pair[1]) || hasPlannedTag(tags, card)
+		})
+		for _, card := range matches[:min(placesPerPair, len(matches))] {
+			for _, selected := range pair {
+				tags = append(tags, plannedTag{getVerifiedScenario(len(tags)), card.ID, selected})
+			}
+		}
+	}
+	return tags
+}
+
+func getVerifiedScenario(index int) scenario {
+	return verifiedScenarios[index%len(verifiedScenarios)]
+}
+
+func hasPlannedTag(tags []plannedTag, card place.Card) bool {
+	return slices.ContainsFunc(tags, func(tag plannedTag) bool { return tag.placeID == card.ID })
+}
+
+// fetchCandidates returns the distinct restaurants with photos of one provider page for each common
+// diet, nearest first. It bypasses the cache, so that earlier votes do not change the plan.
 func fetchCandidates(ctx context.Context, provider *googlemaps.Client, center geo.Point) ([]place.Card, error) {
 	area := geo.Circle{Center: center, RadiusM: searchRadiusM}
 	var cards []place.Card
@@ -110,7 +123,7 @@ func fetchCandidates(ctx context.Context, provider *googlemaps.Client, center ge
 		for _, source := range page.Places {
 			card := place.ConvertGooglePlace(source, time.Time{}).Card
 			isListed := slices.ContainsFunc(cards, func(listed place.Card) bool { return listed.ID == card.ID })
-			if card.IsEatery && card.BusinessStatus == place.Operational && !isListed {
+			if card.IsEatery && card.BusinessStatus == place.Operational && card.PhotoCount > 0 && !isListed {
 				cards = append(cards, card)
 			}
 		}

@@ -67,6 +67,16 @@ func TestPopulateCities(t *testing.T) {
 		}
 	})
 
+	t.Run("each common pair of diets has a verified place in each city", func(t *testing.T) {
+		for cityName, center := range cityCenters {
+			for _, pair := range commonPairs {
+				target := fmt.Sprintf("/places/search?centerLat=%v&centerLng=%v&diets=%s,%s&verifiedOnly=true",
+					center.Lat, center.Lng, pair[0], pair[1])
+				assert.NotEmpty(t, apitest.GetJSON[apigen.SearchResult](t, server, target).Places, "%s, %s", cityName, pair)
+			}
+		}
+	})
+
 	t.Run("a kosher tag in each city needs one more confirmation", func(t *testing.T) {
 		for cityName, center := range cityCenters {
 			assert.Contains(t, listTagStates(t, server, center, diet.Kosher), "almost verified", cityName)
