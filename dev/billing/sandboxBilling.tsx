@@ -9,8 +9,8 @@ import type { Billing, Plan, StorePurchase } from '@/lib/services/billing';
 import { showPrompt } from '../prompts/PromptHost';
 
 const PURCHASE_KEY = 'dev.sandboxPurchase';
-/** The screenshot tests set this key to capture the Paywall of a build without a store. */
-const NO_PLANS_KEY = 'dev.sandboxHasNoPlans';
+/** The screenshot tests set this key to `empty`, `error` or `loading`. */
+const PLANS_STATUS_KEY = 'dev.sandboxPlansStatus';
 
 const PRICE_FORMAT = new Intl.NumberFormat(getLanguage(), { style: 'currency', currency: 'USD' });
 
@@ -35,6 +35,13 @@ interface SandboxPurchase extends StorePurchase {
   expiresAt: number;
 }
 
+async function getPlans(): Promise<Plan[]> {
+  const status = await AsyncStorage.getItem(PLANS_STATUS_KEY);
+  if (status === 'error') throw new Error(`${PLANS_STATUS_KEY} is "error"`);
+  if (status === 'loading') return new Promise(() => {});
+  return status === 'empty' ? [] : PLANS;
+}
+
 async function createPurchase({ id, period }: Plan): Promise<SandboxPurchase> {
   const subscriptionId = randomUUID();
   const expiresAt = addMonths(Date.now(), period === 'year' ? 12 : 1).getTime();
@@ -51,7 +58,7 @@ async function findActivePurchase(): Promise<SandboxPurchase | null> {
 
 /** A store that charges nothing, and asks the developer how each request should end. */
 export const sandboxBilling: Billing = {
-  getPlans: async () => ((await AsyncStorage.getItem(NO_PLANS_KEY)) ? [] : PLANS),
+  getPlans,
   currentEntitlement: findActivePurchase,
 
   async purchase(planId) {

@@ -32,11 +32,17 @@ test.describe('Paywall', () => {
     await captureScreen(page, 'paywall-purchasing', 'Completing your purchase');
   });
 
-  test('no plans', async ({ page }) => {
-    await page.evaluate(() => localStorage.setItem('dev.sandboxHasNoPlans', 'true'));
-    await page.goto('/paywall');
-    await captureScreen(page, 'paywall-no-plans', "isn't on sale");
-  });
+  for (const [status, expectedText] of [
+    ['loading', 'Subscribe'],
+    ['empty', "isn't on sale"],
+    ['error', "Couldn't load the plans"],
+  ]) {
+    test(`plans: ${status}`, async ({ page }) => {
+      await page.evaluate((value) => localStorage.setItem('dev.sandboxPlansStatus', value), status);
+      await page.goto('/paywall');
+      await captureScreen(page, `paywall-plans-${status}`, expectedText);
+    });
+  }
 
   test('pending receipt, success and Profile', async ({ page }) => {
     await failRequests(page, '/me/purchases');

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 
 import { Card, Icon, Text } from '@/lib/components/ui';
+import { useIsCompactScreen } from '@/lib/hooks/useIsCompactScreen';
 import { useIsLargeText } from '@/lib/hooks/useIsLargeText';
 import { formatDistance } from '@/lib/i18n/format';
 import { useUnits } from '@/lib/stores/preferencesStore';
@@ -38,6 +39,7 @@ export function ComparisonTable() {
     <Card>
       <Row
         aria-hidden
+        className="min-h-10 border-b border-border"
         label=""
         free={t('paywall.table.free')}
         premium={t('paywall.table.premium')}
@@ -71,11 +73,12 @@ interface RowProps extends ViewProps {
   premium: ReactNode;
 }
 
-function Row({ label, free, premium, ...props }: RowProps) {
+function Row({ label, free, premium, className, ...props }: RowProps) {
+  const isCompact = useIsCompactScreen();
   const isLargeText = useIsLargeText(MIN_TABLE_WIDTH);
 
   return (
-    <View accessible className={isLargeText ? 'flex-col' : 'flex-row'} {...props}>
+    <View accessible className={clsx(isLargeText ? 'flex-col' : 'flex-row', className)} {...props}>
       <View
         className={clsx('justify-center py-1.5', isLargeText ? 'w-full' : 'w-1/2')}
         style={{ paddingStart: 14 }}
@@ -83,7 +86,7 @@ function Row({ label, free, premium, ...props }: RowProps) {
         <Text variant="small">{label}</Text>
       </View>
       <View className={clsx('flex-row', !isLargeText && 'flex-1')}>
-        <View className="min-h-8 flex-[4] justify-center">
+        <View className={clsx('flex-[4] justify-center', isCompact ? 'min-h-8' : 'min-h-[38px]')}>
           <Text variant="small" color="muted" className="text-center">
             {free}
           </Text>

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -30,7 +31,8 @@ export function OfferView({ planSelection, checkout }: OfferViewProps) {
     <>
       <ScrollView contentContainerClassName="gap-3.5 px-gutter">
         <PaywallHeader
-          icon={isCompact ? undefined : 'crown'}
+          // A notice takes the icon's height, so that it does not cover a plan.
+          icon={isCompact || checkout.notice ? undefined : 'crown'}
           title={t('premium.name')}
           message={t('paywall.tagline')}
         />
@@ -43,7 +45,7 @@ export function OfferView({ planSelection, checkout }: OfferViewProps) {
         )}
         {!areLinksPinned && links}
       </ScrollView>
-      <View className="gap-2 px-gutter pb-1.5 pt-2">
+      <View className={clsx('gap-2 px-gutter pt-2', areLinksPinned ? 'pb-1.5' : 'pb-3')}>
         {checkout.notice && <CheckoutBanner notice={checkout.notice} />}
         <CheckoutButton planSelection={planSelection} checkout={checkout} />
       </View>
