@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 
 import { cuisineValues } from '@/lib/api/schema';
 import { CuisineOption } from '@/lib/components/explore/CuisineOption';
-import { Sheet } from '@/lib/components/ui';
+import { BottomScrollView, Sheet } from '@/lib/components/ui';
 import { updatePreferences, usePreferencesStore } from '@/lib/stores/preferencesStore';
 import { goBack } from '@/lib/utils/navigation';
 
@@ -17,9 +16,9 @@ export default function CuisineSheet() {
 
   return (
     <Sheet title={t('explore.cuisine.title')}>
-      <ScrollView
+      <BottomScrollView
         role="radiogroup"
-        contentContainerClassName="flex-row flex-wrap gap-2 px-gutter pb-4 pt-1"
+        contentContainerClassName="flex-row flex-wrap gap-2 px-gutter pt-1"
       >
         {options.map(({ cuisine, label }) => (
           <CuisineOption
@@ -33,7 +32,7 @@ export default function CuisineSheet() {
             }}
           />
         ))}
-      </ScrollView>
+      </BottomScrollView>
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressControl, renderApp } from '../../support/app';
 import {
@@ -184,5 +184,13 @@ describe('recentring', () => {
     await pressControl('Recenter on Tokyo');
 
     expect(getLastParams('/places/search').centerLat).toBe(TOKYO.lat);
+  });
+
+  test('has no button while notices and cards leave no room for it', async () => {
+    await renderMap();
+    const layout = { height: 40 };
+    fireEvent(screen.getByTestId('map-free-area'), 'layout', { nativeEvent: { layout } });
+
+    expect(screen.queryByRole('button', { name: 'Recenter on my location' })).toBeNull();
   });
 });

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { GoogleAttribution } from '@/lib/components/place/GoogleAttribution';
 import {
+  BottomScrollView,
   EmptyState,
   IconTile,
   ListCard,
@@ -40,9 +41,9 @@ export function CityResults({ options, pendingOption, selectOption }: CitySearch
   }
 
   return (
-    <ScrollView
+    <BottomScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName="gap-2 px-gutter pb-6"
+      contentContainerClassName="gap-2 px-gutter"
     >
       <ListCard>
         {options.data.map((option, index) => (
@@ -57,6 +58,6 @@ export function CityResults({ options, pendingOption, selectOption }: CitySearch
         ))}
       </ListCard>
       <GoogleAttribution className="self-end" />
-    </ScrollView>
+    </BottomScrollView>
   );
 }

@@ -1,8 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 
 import type { City } from '@/lib/api/schema';
-import { Button, IconTile, ListCard, ListRow, Section } from '@/lib/components/ui';
+import {
+  BottomScrollView,
+  Button,
+  IconTile,
+  ListCard,
+  ListRow,
+  Section,
+} from '@/lib/components/ui';
 import { clearRecentCities, useRecentCitiesStore } from '@/lib/stores/recentCitiesStore';
 import type { IconName } from '@/lib/theme/icons';
 import { getPopularCities } from '@/lib/utils/popularCities';
@@ -32,10 +38,10 @@ export function CityShortcuts({ onSelectCity, onSelectDeviceArea }: CityShortcut
   );
 
   return (
-    <ScrollView
+    <BottomScrollView
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerClassName="gap-3 px-gutter pb-6"
+      contentContainerClassName="gap-3 px-gutter"
     >
       <ListCard>
         <ListRow
@@ -63,6 +69,6 @@ export function CityShortcuts({ onSelectCity, onSelectDeviceArea }: CityShortcut
       <Section title={t('cities.popularTitle')}>
         {renderCities(getPopularCities(t), 'city-variant-outline')}
       </Section>
-    </ScrollView>
+    </BottomScrollView>
   );
 }

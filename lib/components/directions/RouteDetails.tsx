@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Place, Route, TravelMode } from '@/lib/api/schema';
-import { Icon, Text } from '@/lib/components/ui';
+import { BottomScrollView, Icon, Text } from '@/lib/components/ui';
 
 import { LockedSteps } from './LockedSteps';
 import { RouteSummary } from './RouteSummary';
@@ -22,7 +22,7 @@ export function RouteDetails({ place, mode, route }: RouteDetailsProps) {
   const hasSteps = route.steps.length > 0;
 
   return (
-    <ScrollView contentContainerClassName="gap-3.5 px-gutter pb-4 pt-3">
+    <BottomScrollView contentContainerClassName="gap-3.5 px-gutter pt-3">
       <RouteSummary place={place} route={route} />
       {!hasSteps && route.stepCount > 0 && (
         <LockedSteps place={place} stepCount={route.stepCount} />
@@ -36,6 +36,6 @@ export function RouteDetails({ place, mode, route }: RouteDetailsProps) {
         </View>
       ))}
       {hasSteps && <StepList place={place} steps={route.steps} />}
-    </ScrollView>
+    </BottomScrollView>
   );
 }

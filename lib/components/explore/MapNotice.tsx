@@ -64,7 +64,7 @@ function NoMatchesCard({ search }: { search: CompletedSearch }) {
         </View>
       )}
       <WiderRadiusButton search={search} className="mx-gutter my-1.5" />
-      <ChipRow>
+      <ChipRow fadeColor="card">
         <RemoveFilterChips filter={search.filter} />
       </ChipRow>
     </Card>

@@ -1,9 +1,8 @@
 import type { ComponentProps } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Chip, ChipRow } from '@/lib/components/ui';
+import { Chip, ChipRow, GUTTER } from '@/lib/components/ui';
 
-const GUTTER = 20;
 /** With less room than this beside the selected chips, the others take a line of their own. */
 const MIN_SCROLL_WIDTH = 116;
 
@@ -21,20 +20,14 @@ export function PinnedChipRow({ chips }: { chips: ChipProps[] }) {
     <View className="flex-row flex-wrap gap-x-2 px-gutter">
       {selectedChips.map(renderChip)}
       {otherChips.length > 0 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={styles.scrollView}
-          contentContainerStyle={styles.scrollContent}
-        >
+        <ChipRow hasStartGutter={false} style={styles.otherChips}>
           {otherChips.map(renderChip)}
-        </ScrollView>
+        </ChipRow>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexBasis: MIN_SCROLL_WIDTH, flexGrow: 1, marginEnd: -GUTTER },
-  scrollContent: { flexGrow: 1, gap: 8, paddingEnd: GUTTER },
+  otherChips: { flexBasis: MIN_SCROLL_WIDTH, flexGrow: 1, marginEnd: -GUTTER },
 });

@@ -1,12 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Coordinates, NameSearchResult } from '@/lib/api/schema';
 import { CompactPlaceCard } from '@/lib/components/place/CompactPlaceCard';
 import { GoogleAttribution } from '@/lib/components/place/GoogleAttribution';
 import {
   Banner,
+  BottomScrollView,
   EmptyState,
   OfflineState,
   RequestErrorState,
@@ -59,11 +60,11 @@ function NameResultList({ places, isStale }: NameSearchResult) {
   useAnnouncement(summary);
 
   return (
-    <ScrollView
+    <BottomScrollView
       testID="find-results"
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerClassName="gap-2.5 px-gutter pb-6"
+      contentContainerClassName="gap-2.5 px-gutter"
     >
       <Text variant="caption" color="muted">
         {summary}
@@ -83,7 +84,7 @@ function NameResultList({ places, isStale }: NameSearchResult) {
         />
       ))}
       <GoogleAttribution className="self-end" />
-    </ScrollView>
+    </BottomScrollView>
   );
 }
 

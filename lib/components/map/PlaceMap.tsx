@@ -16,6 +16,8 @@ import { SelectionPanel } from './SelectionPanel';
 
 /** The height of one control. It is constant, because a change of padding shifts the map. */
 const TOP_PADDING = 48;
+/** The recenter button and its bottom margin. */
+const RECENTER_HEIGHT = 60;
 
 interface PlaceMapProps extends Pick<
   MapViewProps,
@@ -24,6 +26,8 @@ interface PlaceMapProps extends Pick<
   recenterLabel: string;
   onRecenter: () => void;
   onCameraChange: (camera: MapCamera) => void;
+  /** The parent's bottom padding. The map extends into it, and the controls stay above it. */
+  bottomInset?: number;
   /** Floats at the top of the map. */
   children?: ReactNode;
   /** Follows `children` while nothing is selected. On a small map it would cover the selected pin. */
@@ -36,6 +40,7 @@ export function PlaceMap({
   recenterLabel,
   onRecenter,
   onCameraChange,
+  bottomInset = 0,
   children,
   summary,
   ...mapProps
@@ -44,6 +49,7 @@ export function PlaceMap({
   const devicePosition = useLocationStore((state) => state.position);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const [panelHeight, setPanelHeight] = useState(0);
+  const [canFitRecenter, setCanFitRecenter] = useState(true);
   const selectedPlaces = places.filter((place) => selectedIds.includes(place.placeId));
   const [firstPlace] = selectedPlaces;
   const isListOpen = selectedPlaces.length > 1;
@@ -66,38 +72,50 @@ export function PlaceMap({
   }
 
   return (
-    <View className="flex-1 overflow-hidden">
+    <View className="flex-1 overflow-hidden" style={{ marginBottom: -bottomInset }}>
       <MapView
         {...mapProps}
         places={places}
         selectedPlaceId={isListOpen ? undefined : firstPlace?.placeId}
         devicePosition={devicePosition}
-        padding={{ top: TOP_PADDING, bottom: firstPlace ? panelHeight : 0 }}
+        padding={{ top: TOP_PADDING, bottom: bottomInset + (firstPlace ? panelHeight : 0) }}
         onPlacePress={selectPlace}
         onClusterPress={handleClusterPress}
         onBackgroundPress={clearSelection}
       />
-      <View className="absolute inset-x-0 top-1.5" style={styles.overlay}>
-        {children}
-        {!firstPlace && summary}
-      </View>
-      <View className="absolute inset-0 justify-end" style={styles.overlay}>
-        {!isListOpen && (
-          <IconButton
-            icon="crosshairs-gps"
-            label={recenterLabel}
-            // On the right in both directions, because Google's logo must stay visible on the left.
-            className={clsx(
-              'm-3.5 rounded-full border border-border bg-card',
-              getDirection() === 'rtl' ? 'self-start' : 'self-end',
-            )}
-            style={FLOATING_STYLE}
-            onPress={() => {
-              clearSelection();
-              onRecenter();
-            }}
-          />
-        )}
+      <View
+        className="absolute inset-x-0 top-1.5"
+        style={[styles.overlay, { bottom: bottomInset }]}
+      >
+        <View className="shrink" style={styles.overlay}>
+          {children}
+          {!firstPlace && summary}
+        </View>
+        <View
+          testID="map-free-area"
+          className="flex-1 justify-end"
+          style={styles.overlay}
+          onLayout={({ nativeEvent }) =>
+            setCanFitRecenter(nativeEvent.layout.height >= RECENTER_HEIGHT)
+          }
+        >
+          {canFitRecenter && !isListOpen && (
+            <IconButton
+              icon="crosshairs-gps"
+              label={recenterLabel}
+              // On the right in both directions, because Google's logo must stay visible on the left.
+              className={clsx(
+                'm-3.5 rounded-full border border-border bg-card',
+                getDirection() === 'rtl' ? 'self-start' : 'self-end',
+              )}
+              style={FLOATING_STYLE}
+              onPress={() => {
+                clearSelection();
+                onRecenter();
+              }}
+            />
+          )}
+        </View>
         {firstPlace && (
           <View
             // Each selection is laid out, and centred in the space that its panel leaves.

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { Place } from '@/lib/api/schema';
@@ -31,12 +32,14 @@ export function TripMap({ trip }: { trip: Trip }) {
 
 function FittedMap({ places, missingCount }: { places: Place[]; missingCount: number }) {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const [camera, setCamera] = useState<MapCamera>(() => getEnclosingRegion(places));
 
   return (
     <PlaceMap
       places={places}
       camera={camera}
+      bottomInset={insets.bottom}
       recenterLabel={t('trips.map.recenter')}
       onRecenter={() => setCamera(getEnclosingRegion(places))}
       onCameraChange={setCamera}
