@@ -57,6 +57,17 @@ test('a verified tag is marked', async () => {
   expect(await screen.findByLabelText('Kosher, verified by diners')).toBeOnTheScreen();
 });
 
+test('a verified tag is shown before unverified ones', async () => {
+  const dietTags = [
+    ...['vegan', 'vegetarian', 'pescatarian'].map((diet) => buildTag(diet)),
+    buildTag('gluten_free', { state: 'verified' }),
+  ];
+  stubSearch({ places: [buildPlace({ dietTags })] });
+  await renderApp();
+
+  expect(await screen.findByTestId('place-card')).toHaveTextContent(/Gluten-free.*Vegan\+2/);
+});
+
 test('a tag that does not match is left off the card', async () => {
   const dietTags = [buildTag('halal', { state: 'disputed', isMatch: false })];
   stubSearch({ places: [buildPlace({ dietTags })] });

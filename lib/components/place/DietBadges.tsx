@@ -14,15 +14,13 @@ interface DietBadgesProps {
   isCompact?: boolean;
 }
 
-/** The diets that a place matches, starting with all those being searched for. */
+/** The diets that a place matches: all those being searched for, and then the verified ones. */
 export function DietBadges({ tags, isCompact = false }: DietBadgesProps) {
   const { t } = useTranslation();
   const activeDiets = useActiveDiets();
   const isActive = (tag: DietTag) => activeDiets.includes(tag.diet);
-  const matchingTags = moveToFront(
-    tags.filter((tag) => tag.isMatch),
-    isActive,
-  );
+  const verifiedFirstTags = moveToFront(tags, (tag) => tag.state === 'verified');
+  const matchingTags = moveToFront(verifiedFirstTags, isActive).filter((tag) => tag.isMatch);
   if (matchingTags.length === 0) return null;
 
   const maxCount = isCompact ? 2 : 3;
