@@ -34,7 +34,7 @@ export default function OnboardingScreen() {
 
   return (
     <Screen background={<GlowBackground />}>
-      <ScrollView contentContainerClassName="px-gutter pb-4">
+      <ScrollView contentContainerClassName="px-gutter">
         {!isCompact && (
           <View className="mt-9">
             <GradientTile>
@@ -45,10 +45,19 @@ export default function OnboardingScreen() {
             </GradientTile>
           </View>
         )}
-        <Text role="heading" variant={isCompact ? 'title' : 'display'} className="mt-5">
-          {t('onboarding.title')}
+        <Text
+          role="heading"
+          variant={isCompact ? 'title' : 'display'}
+          className={isCompact ? 'mt-3' : 'mt-5'}
+        >
+          {/* One line leaves room for all eight diets on a short phone. */}
+          {isCompact ? t('onboarding.title').replace('\n', ' ') : t('onboarding.title')}
         </Text>
-        <Text color="muted" className="mb-5 mt-2">
+        <Text
+          variant={isCompact ? 'small' : 'body'}
+          color="muted"
+          className={isCompact ? 'mb-4 mt-1' : 'mb-5 mt-2'}
+        >
           {t('onboarding.message')}
         </Text>
         <DietGrid diets={draftDiets ?? savedDiets} onChange={setDraftDiets} />

@@ -4,14 +4,14 @@ import { formatDistance } from '@/lib/i18n/format';
 import { getDistanceM, getRegionUnits } from '@/lib/utils/distance';
 
 test.each([
-  [2, 'km', '10 m'],
-  [244, 'km', '240 m'],
-  [996, 'km', '1 km'],
-  [2_460, 'km', '2.5 km'],
-  [343_460, 'km', '343 km'],
-  [100, 'mi', '330 ft'],
-  [304, 'mi', '0.2 mi'],
-  [10_000, 'mi', '6.2 mi'],
+  [2, 'km', '10\u00a0m'],
+  [244, 'km', '240\u00a0m'],
+  [996, 'km', '1\u00a0km'],
+  [2_460, 'km', '2.5\u00a0km'],
+  [343_460, 'km', '343\u00a0km'],
+  [100, 'mi', '330\u00a0ft'],
+  [304, 'mi', '0.2\u00a0mi'],
+  [10_000, 'mi', '6.2\u00a0mi'],
 ])('%d metres in %s read %p', (distanceM, units, expectedText) => {
   expect(formatDistance(distanceM, units)).toBe(expectedText);
 });

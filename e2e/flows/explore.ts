@@ -46,6 +46,6 @@ function readRenderedCards(list) {
 }
 
 export function parseCardDistanceM(cardText) {
-  const [, value, unit] = cardText.match(/· ([\d.]+) (k?m) ·/);
+  const [, value, unit] = cardText.match(/· ([\d.]+)\s(k?m) ·/);
   return Number(value) * (unit === 'km' ? 1_000 : 1);
 }

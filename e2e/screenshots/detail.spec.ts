@@ -49,7 +49,7 @@ test('a distant place with a long name that does not fit the user', async ({ pag
     buildTag('halal', { state: 'verified', confirmCount: 19, rejectCount: 1 }),
     buildTag('vegan', { state: 'disputed', isMatch: false, rejectCount: 4 }),
   ];
-  const name = 'The Extraordinarily Long-Named Neighbourhood Kitchen';
+  const name = 'The Extraordinarily Long-Named Neighborhood Kitchen';
   await openPlaceWith(page, { name, dietTags, lat: 35.68, lng: 139.77 });
   await captureScreen(page, 'detail-distant', "Times shown when you're nearby");
   await scrollToSection(page, 'Diets');

@@ -11,7 +11,7 @@ test('locked steps, a distant place and no location', async ({ page, context }) 
   await captureScreen(page, 'directions', 'comes with Premium');
   await context.setGeolocation({ latitude: 51.5074, longitude: -0.1278 });
   await page.reload();
-  await captureScreen(page, 'directions-too-far', "when you're nearby");
+  await captureScreen(page, 'directions-too-far', 'Too far for directions');
   await context.clearPermissions();
   await context.grantPermissions([]);
   await page.reload();

@@ -1,4 +1,4 @@
-import { pressControl } from '../flows/controls';
+import { getControl, pressControl } from '../flows/controls';
 import { openExplore, typeCity } from '../flows/explore';
 import { failRequests, setOnline, stallRequests, transformResponses } from '../flows/network';
 import { completeOnboarding } from '../flows/onboarding';
@@ -28,7 +28,7 @@ test('cuisine sheet', async ({ page }) => {
 });
 
 test('long names, missing data and a partial search', async ({ page }) => {
-  const name = 'The Extraordinarily Long-Named Neighbourhood Kitchen and Sourdough Bakery';
+  const name = 'The Extraordinarily Long-Named Neighborhood Kitchen and Sourdough Bakery';
   await transformResponses(page, SEARCH, ({ places: [first, second], ...result }) => ({
     ...result,
     isPartial: true,
@@ -58,6 +58,14 @@ test('server error', async ({ page }) => {
   await failRequests(page, SEARCH);
   await completeOnboarding(page);
   await captureScreen(page, 'explore-error', 'Try again');
+  await setOnline(page, false);
+  await captureScreen(page, 'explore-offline-empty', 'Reconnect to search');
+});
+
+test('stale results', async ({ page }) => {
+  await transformResponses(page, SEARCH, (result) => ({ ...result, isStale: true }));
+  await openExplore(page, DIETS);
+  await captureScreen(page, 'explore-stale', 'may be out of date');
 });
 
 test('city search', async ({ page }) => {
@@ -69,6 +77,9 @@ test('city search', async ({ page }) => {
   await captureScreen(page, 'city-not-found', 'City not found');
   await pressControl(page, 'Clear text');
   await captureScreen(page, 'city-search', 'Popular cities');
+  await failRequests(page, '/**');
+  await getControl(page, 'City', 'textbox').fill('Lisbon');
+  await captureScreen(page, 'city-error', "Couldn't search for cities");
 });
 
 test('unknown link', async ({ page }) => {

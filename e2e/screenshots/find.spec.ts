@@ -10,7 +10,6 @@ const FIND = '/places/find?*';
 test('find by name', async ({ page }) => {
   const field = getControl(page, 'Restaurant name', 'textbox');
   const { places } = await openExplore(page, ['Vegan', 'Gluten-free']);
-  await captureScreen(page, 'find-entry', 'All cuisines');
   await findByName(page, '');
   await captureScreen(page, 'find-intro', 'Have a place in mind?');
   await field.fill(places[0].name.split(' ')[0]);

@@ -2,12 +2,13 @@ import { getControl, pressControl } from '../flows/controls';
 import { addToNewTrip } from '../flows/favorites';
 import { planTokyoTrip, TRIP_LABEL } from '../flows/trips';
 import { captureScreen } from '../support/capture';
-import { test } from '../support/test';
+import { expect, test } from '../support/test';
 
 const LONG_LABEL = 'Golden Week with the whole family';
 
 test('a trip, its map, and a rename that merges', async ({ page }) => {
   const places = await planTokyoTrip(page);
+  await expect(page.getByTestId('toast')).toBeHidden();
   await pressControl(page, `Show ${TRIP_LABEL} on the map`);
   await captureScreen(page, 'trip-map', TRIP_LABEL);
   await pressControl(page, 'Back');

@@ -17,11 +17,11 @@ import { expect, test } from '../support/test';
 /** Buys Premium from Profile, and returns the distances that Explore then shows for `diets`. */
 async function readPremiumDistances(page, diets) {
   await completeOnboarding(page, diets);
-  await expect(page.getByText(/within 3 km/)).toBeVisible();
+  await expect(page.getByText(/within 3\skm/)).toBeVisible();
   await openPaywall(page);
   await buyPremium(page);
   await openTab(page, 'Explore');
-  await expect(page.getByText(/^\d+ places within 10 km/)).toBeVisible();
+  await expect(page.getByText(/^\d+ places within 10\skm/)).toBeVisible();
   return (await readAllCards(page)).map(parseCardDistanceM);
 }
 

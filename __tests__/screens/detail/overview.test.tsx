@@ -12,9 +12,9 @@ const CONTACT = {
 };
 
 test.each([
-  'Lebanese · 18 Rue des Tilleuls, Paris',
+  'Lebanese · Mid-priced',
+  '18 Rue des Tilleuls, Paris',
   '4.7',
-  'Mid-priced',
   'Mezze in a <b>bright</b> room.',
 ])('the screen shows "%s"', async (expectedText) => {
   await renderDetail({ priceLevel: 2, summary: 'Mezze in a <b>bright</b> room.' });

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Place } from '@/lib/api/schema';
 import { DinerRating } from '@/lib/components/place/DinerRating';
 import { GoogleRating } from '@/lib/components/place/GoogleRating';
-import { Icon, Text } from '@/lib/components/ui';
+import { Text } from '@/lib/components/ui';
 import { joinFacts } from '@/lib/i18n/format';
 
 /** Levels 1 to 4. Words suit every currency, which repeated symbols do not. */
@@ -18,26 +18,27 @@ interface PlaceHeadingProps {
 export function PlaceHeading({ place, priceLevel }: PlaceHeadingProps) {
   const { t } = useTranslation();
   const priceKey = priceLevel ? PRICE_LEVEL_KEYS[priceLevel - 1] : undefined;
+  const address = place.address || place.locality;
 
   return (
     <View>
       <Text role="heading" variant="heading">
         {place.name}
       </Text>
-      <Text selectable variant="small" color="muted">
-        {joinFacts([t(`cuisines.${place.cuisine}`), place.address || place.locality])}
+      <Text variant="small" color="muted">
+        {joinFacts([
+          t(`cuisines.${place.cuisine}`),
+          priceKey && t(`detail.priceLevel.${priceKey}`),
+        ])}
       </Text>
+      {address ? (
+        <Text selectable variant="small" color="muted">
+          {address}
+        </Text>
+      ) : null}
       <View className="mt-2 flex-row flex-wrap items-center gap-x-4 gap-y-1">
         <GoogleRating place={place} countFormat="long" />
         <DinerRating place={place} />
-        {priceKey && (
-          <View className="flex-row items-center gap-1.5">
-            <Icon name="cash-multiple" size={16} color="muted" />
-            <Text variant="small" color="muted">
-              {t(`detail.priceLevel.${priceKey}`)}
-            </Text>
-          </View>
-        )}
       </View>
     </View>
   );

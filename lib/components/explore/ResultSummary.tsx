@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { GoogleAttribution } from '@/lib/components/place/GoogleAttribution';
 import { Text } from '@/lib/components/ui';
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
+import { useIsCompactScreen } from '@/lib/hooks/useIsCompactScreen';
 import { formatDistance } from '@/lib/i18n/format';
 import type { CompletedSearch } from '@/lib/queries/searchQuery';
 import { useUnits } from '@/lib/stores/preferencesStore';
@@ -14,7 +15,8 @@ const EXPLAINED_FLAGS = ['verifiedOnly', 'dedicatedOnly'] as const;
 export function ResultSummary({ search }: { search: CompletedSearch }) {
   const { t } = useTranslation();
   const units = useUnits();
-  const summary = t('explore.summary', {
+  const isCompact = useIsCompactScreen();
+  const summary = t(isCompact ? 'explore.map.summary' : 'explore.summary', {
     count: search.places.length,
     radius: formatDistance(search.radiusM, units),
   });

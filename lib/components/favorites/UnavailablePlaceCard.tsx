@@ -23,7 +23,7 @@ export function UnavailablePlaceCard({
   return (
     <Card className="flex-row items-center">
       <View accessible className="flex-1 flex-row items-center gap-3 p-2.5" {...actionProps}>
-        <View className="h-[88px] w-[88px] items-center justify-center rounded-xl bg-raised">
+        <View className="h-20 w-20 items-center justify-center rounded-xl bg-raised">
           <Icon
             name={isRetired ? 'store-off-outline' : 'cloud-download-outline'}
             size={32}

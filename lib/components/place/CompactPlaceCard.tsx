@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,7 +17,9 @@ import { PlaceCardFrame, type RowProps } from './PlaceCardFrame';
 import { PlacePhoto } from './PlacePhoto';
 
 /** Keeps content clear of a button in the card's corner. */
-const CORNER_CLEARANCE = { marginEnd: 28 };
+const CORNER_CLEARANCE = { marginEnd: 24 };
+/** In a narrower window two badges do not fit beside the photo, so they go below it. */
+const MIN_WIDTH_FOR_SIDE_BADGES = 385;
 
 interface CompactPlaceCardProps extends RowProps {
   /** The card shows the distance of a `NearbyPlace`, and the locality of any other. */
@@ -36,7 +39,13 @@ export const CompactPlaceCard = memo(function CompactPlaceCard({
   const { t } = useTranslation();
   const units = useUnits();
   const isLargeText = useIsLargeText();
+  const areBadgesBelow = useIsLargeText(MIN_WIDTH_FOR_SIDE_BADGES);
   const location = 'distanceM' in place ? formatDistance(place.distanceM, units) : place.locality;
+  const badges = (
+    <View style={action !== undefined && [CORNER_CLEARANCE, { minHeight: 24 }]}>
+      <DietBadges tags={place.dietTags} isCompact />
+    </View>
+  );
 
   return (
     <PlaceCardFrame
@@ -54,30 +63,36 @@ export const CompactPlaceCard = memo(function CompactPlaceCard({
       }
       {...rowProps}
     >
-      <View className="flex-row gap-3 p-2.5">
-        {!isLargeText && (
-          <PlacePhoto
-            cuisine={place.cuisine}
-            url={place.photoUrl}
-            iconSize={32}
-            className="min-h-[88px] w-[88px] rounded-xl"
-          />
-        )}
-        <View className="flex-1 justify-center">
-          <Text variant="bodyStrong" numberOfLines={2} style={CORNER_CLEARANCE} testID="place-name">
-            {place.name}
-          </Text>
-          <View className="flex-row flex-wrap items-center gap-x-2">
-            <Text variant="small" color="muted" className="shrink">
-              {joinFacts([t(`cuisines.${place.cuisine}`), location])}
+      <View className="gap-1 p-2.5">
+        <View className="flex-row gap-3">
+          {!isLargeText && (
+            <PlacePhoto
+              cuisine={place.cuisine}
+              url={place.photoUrl}
+              iconSize={32}
+              className={clsx('rounded-xl', areBadgesBelow ? 'h-16 w-16' : 'min-h-20 w-20')}
+            />
+          )}
+          <View className="flex-1 justify-center">
+            <Text
+              variant="bodyStrong"
+              numberOfLines={2}
+              style={CORNER_CLEARANCE}
+              testID="place-name"
+            >
+              {place.name}
             </Text>
-            <GoogleRating place={place} countFormat="none" />
-          </View>
-          <OpenStatusText hours={place} />
-          <View style={action !== undefined && [CORNER_CLEARANCE, { minHeight: 24 }]}>
-            <DietBadges tags={place.dietTags} isCompact />
+            <View className="flex-row flex-wrap items-center gap-x-2">
+              <Text variant="small" color="muted" className="shrink">
+                {joinFacts([t(`cuisines.${place.cuisine}`), location])}
+              </Text>
+              <GoogleRating place={place} countFormat="none" />
+            </View>
+            <OpenStatusText hours={place} />
+            {!areBadgesBelow && badges}
           </View>
         </View>
+        {areBadgesBelow && badges}
       </View>
       {footer}
     </PlaceCardFrame>

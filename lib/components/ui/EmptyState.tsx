@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
@@ -39,11 +40,13 @@ export function EmptyState({ icon, tone, title, message, children }: EmptyStateP
       <Text
         variant={isCompact ? 'small' : 'body'}
         color="muted"
-        className="mt-1.5 max-w-sm text-center"
+        className="mt-1.5 max-w-xs text-center"
       >
         {message}
       </Text>
-      <View className="mt-5 w-full max-w-sm gap-3">{children}</View>
+      <View className={clsx('w-full max-w-sm', isCompact ? 'mt-3 gap-1.5' : 'mt-5 gap-3')}>
+        {children}
+      </View>
     </ScrollView>
   );
 }

@@ -49,6 +49,7 @@ export function ToastHost() {
         <View
           testID="toast"
           className="min-h-[52px] w-full max-w-content flex-row items-center gap-3 rounded-[14px] border border-outline bg-raised px-4"
+          style={styles.toast}
         >
           <Text variant="smallStrong" className="flex-1 py-3">
             {message}
@@ -79,4 +80,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  toast: { boxShadow: '0 6px 24px rgba(0, 0, 0, 0.3)' },
 });
