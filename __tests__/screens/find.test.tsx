@@ -94,7 +94,7 @@ test("a result that the user tags joins Explore's matches", async () => {
 
 test.each([
   ['No restaurant found', () => stubNameSearch({ places: [] })],
-  ['These results may be out of date', () => stubNameSearch({ isStale: true })],
+  ['Results may be out of date', () => stubNameSearch({ isStale: true })],
   ['Reconnect to find a restaurant by name.', () => setOnline(false)],
 ])('the screen can say "%s"', async (expectedText, arrangeState) => {
   await renderFind();

@@ -3,6 +3,8 @@ import * as fc from 'fast-check';
 import { formatOpenStatus } from '@/lib/i18n/formatOpenStatus';
 import { getOpenStatus } from '@/lib/utils/openStatus';
 
+import { normalizeText } from '../support/language';
+
 function buildHours(intervals, overrides = {}) {
   return {
     openIntervals: intervals.map(([start, end]) => ({ start, end })),
@@ -14,7 +16,7 @@ function buildHours(intervals, overrides = {}) {
 
 function getStatusText(hours, timestamp) {
   const now = Date.parse(timestamp);
-  return formatOpenStatus(getOpenStatus(hours, now), now).line;
+  return normalizeText(formatOpenStatus(getOpenStatus(hours, now), now).line);
 }
 
 test('a place in another time zone uses its local time', () => {
@@ -23,7 +25,7 @@ test('a place in another time zone uses its local time', () => {
     ['2027-01-15T10:00:00+09:00', '2027-01-15T18:00:00+09:00'],
   ]);
   expect(getStatusText(hours, '2027-01-14T09:25Z')).toBe(
-    'Closed · opens Fri 10:00 local\u00a0time',
+    'Closed · opens Fri 10:00 local time',
   );
 });
 

@@ -111,7 +111,7 @@ test('stale results carry a warning', async () => {
   stubSearch({ isStale: true });
   await renderApp();
 
-  expect(await screen.findByText('These results may be out of date')).toBeOnTheScreen();
+  expect(await screen.findByText('Results may be out of date')).toBeOnTheScreen();
 });
 
 test('Try again recovers from a server error', async () => {
