@@ -24,9 +24,7 @@ test('a place in another time zone uses its local time', () => {
     ['2027-01-14T10:00:00+09:00', '2027-01-14T18:00:00+09:00'],
     ['2027-01-15T10:00:00+09:00', '2027-01-15T18:00:00+09:00'],
   ]);
-  expect(getStatusText(hours, '2027-01-14T09:25Z')).toBe(
-    'Closed · opens Fri 10:00 local time',
-  );
+  expect(getStatusText(hours, '2027-01-14T09:25Z')).toBe('Closed · opens Fri 10:00 local time');
 });
 
 test.each([
