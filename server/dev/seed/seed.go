@@ -7,7 +7,6 @@ import (
 	"fmt"
 	"time"
 
-	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
 	"sumac/internal/config"
@@ -55,16 +54,13 @@ func PopulateCities(ctx context.Context, settings config.Config, now func() time
 	places := place.NewService(place.NewStore(db), provider, settings.PlaceFreshness, now)
 	seeder := seeder{db: db, provider: provider, contributions: contribution.NewService(db, places, now), now: now}
 
-	group, ctx := errgroup.WithContext(ctx)
+	// The stand-in generates places under one lock, so concurrent cities could time each other out.
 	for cityName, center := range cityCenters {
-		group.Go(func() error {
-			if err := seeder.populateCity(ctx, cityName, center); err != nil {
-				return fmt.Errorf("seed city %q: %w", cityName, err)
-			}
-			return nil
-		})
+		if err := seeder.populateCity(ctx, cityName, center); err != nil {
+			return fmt.Errorf("seed city %q: %w", cityName, err)
+		}
 	}
-	return group.Wait()
+	return nil
 }
 
 // populateCity records the city last. After an interruption, the same users cast the same votes.
