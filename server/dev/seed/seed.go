@@ -5,8 +5,10 @@ package seed
 import (
 	"context"
 	"fmt"
+	"sync"
 	"time"
 
+	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
 	"sumac/internal/config"
@@ -32,6 +34,9 @@ type seeder struct {
 	provider      *googlemaps.Client
 	contributions *contribution.Service
 	now           func() time.Time
+	// planMutex serializes the provider calls. The stand-in generates places under one lock, so the
+	// calls of concurrent cities could exceed the client's timeout.
+	planMutex sync.Mutex
 }
 
 // PopulateCities seeds each city once per database. settings must name the stand-in that serves the
@@ -52,19 +57,22 @@ func PopulateCities(ctx context.Context, settings config.Config, now func() time
 
 	provider := googlemaps.NewClient(googlemaps.Config{APIKey: settings.GoogleMapsAPIKey, BaseURL: settings.GoogleMapsBaseURL})
 	places := place.NewService(place.NewStore(db), provider, settings.PlaceFreshness, now)
-	seeder := seeder{db: db, provider: provider, contributions: contribution.NewService(db, places, now), now: now}
+	seeder := &seeder{db: db, provider: provider, contributions: contribution.NewService(db, places, now), now: now}
 
-	// The stand-in generates places under one lock, so concurrent cities could time each other out.
+	group, ctx := errgroup.WithContext(ctx)
 	for cityName, center := range cityCenters {
-		if err := seeder.populateCity(ctx, cityName, center); err != nil {
-			return fmt.Errorf("seed city %q: %w", cityName, err)
-		}
+		group.Go(func() error {
+			if err := seeder.populateCity(ctx, cityName, center); err != nil {
+				return fmt.Errorf("seed city %q: %w", cityName, err)
+			}
+			return nil
+		})
 	}
-	return nil
+	return group.Wait()
 }
 
 // populateCity records the city last. After an interruption, the same users cast the same votes.
-func (s seeder) populateCity(ctx context.Context, cityName string, center geo.Point) error {
+func (s *seeder) populateCity(ctx context.Context, cityName string, center geo.Point) error {
 	db := s.db.WithContext(ctx)
 	var isSeeded bool
 	err := db.Raw("select exists (select from dev_seeded_cities where name = ?)", cityName).Scan(&isSeeded).Error
@@ -80,7 +88,9 @@ func (s seeder) populateCity(ctx context.Context, cityName string, center geo.Po
 	if err != nil {
 		return fmt.Errorf("create users: %w", err)
 	}
+	s.planMutex.Lock()
 	tags, err := planTags(ctx, s.provider, center)
+	s.planMutex.Unlock()
 	if err != nil {
 		return err
 	}
@@ -92,7 +102,7 @@ func (s seeder) populateCity(ctx context.Context, cityName string, center geo.Po
 	return db.Exec("insert into dev_seeded_cities values (?)", cityName).Error
 }
 
-func (s seeder) submitAnswers(ctx context.Context, userIDs []string, tag plannedTag) error {
+func (s *seeder) submitAnswers(ctx context.Context, userIDs []string, tag plannedTag) error {
 	createdAt := s.now().AddDate(0, 0, -tag.ageInDays)
 	for index, vote := range tag.listVotes() {
 		submission := contribution.Submission{UserID: userIDs[index], PlaceID: tag.placeID, CreatedAt: &createdAt}
