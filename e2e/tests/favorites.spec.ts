@@ -1,7 +1,13 @@
 import { openTab, signIn } from '../flows/account';
 import { getControl, pressControl } from '../flows/controls';
 import { openExplore } from '../flows/explore';
-import { addToNewTrip, getFavoriteRow, pressHeart, swipeRow } from '../flows/favorites';
+import {
+  addAccountFavorites,
+  addToNewTrip,
+  getFavoriteRow,
+  pressHeart,
+  swipeRow,
+} from '../flows/favorites';
 import { setOnline } from '../flows/network';
 import { expect, test } from '../support/test';
 
