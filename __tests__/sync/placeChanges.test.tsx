@@ -108,7 +108,7 @@ describe('in a vegan search', () => {
   test('a Detail that failed to load shows the change too', async () => {
     server.onGet(PLACE_ENDPOINT).reply(503);
     await pressControl(/Maison Zaatar/);
-    await screen.findByText(/Couldn't load photos/);
+    await screen.findByText(/Couldn't load all details/);
     await pushTag(DISPUTED_VEGAN_TAG);
 
     expect(await screen.findByText('Disputed')).toBeOnTheScreen();

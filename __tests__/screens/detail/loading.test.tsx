@@ -28,7 +28,7 @@ describe('opened from a card', () => {
     server.onGet(PLACE_ENDPOINT).timeout();
     await openDetailFromCard();
 
-    await screen.findByText("Couldn't load photos, reviews and hours");
+    await screen.findByText("Couldn't load all details");
     expect(screen.getByTestId('detail-diet-tag')).toHaveTextContent(/Vegan/);
     expect(screen.getByText(/guidance, not certification/)).toBeOnTheScreen();
   });

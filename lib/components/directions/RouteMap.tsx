@@ -46,7 +46,7 @@ export function RouteMap({ place, route, coveredHeight }: RouteMapProps) {
         {...routeProps}
         places={[place]}
         selectedPlaceId={place.placeId}
-        devicePosition={devicePosition}
+        devicePosition={route ? devicePosition : null}
       />
       <View
         className="flex-row items-center gap-1.5 px-3.5"
