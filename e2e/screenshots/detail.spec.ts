@@ -5,7 +5,7 @@ import { openExplore } from '../flows/explore';
 import { failRequests, setOnline, stallRequests, transformResponses } from '../flows/network';
 import { captureScreen } from '../support/capture';
 import { localizePart } from '../support/language';
-import { expect, test } from '../support/test';
+import { expect, FULLY_VISIBLE, test } from '../support/test';
 
 const DIRECTIONS = '/directions?*';
 
@@ -40,7 +40,7 @@ test('photo viewer', async ({ page }) => {
   await captureScreen(page, 'photos', 'Photo by');
   await pressControl(page, 'Next photo');
   const errorSlide = page.getByText(localizePart("Couldn't load this photo")).locator('..');
-  await expect(errorSlide).toBeInViewport({ ratio: 1 });
+  await expect(errorSlide).toBeInViewport(FULLY_VISIBLE);
   await captureScreen(page, 'photos-error', "Couldn't load this photo");
 });
 

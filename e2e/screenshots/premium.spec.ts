@@ -7,7 +7,7 @@ import { completeOnboarding } from '../flows/onboarding';
 import { openPaywall, openPlaceWithLockedContent, startPurchase } from '../flows/premium';
 import { captureScreen } from '../support/capture';
 import { localizePart } from '../support/language';
-import { expect, test } from '../support/test';
+import { expect, FULLY_VISIBLE, test } from '../support/test';
 
 test.describe('Paywall', () => {
   test.beforeEach(async ({ page }) => {
@@ -67,13 +67,13 @@ test('locked photos and reviews', async ({ page }) => {
   const lockedPage = getControl(page, 'Photos', 'slider')
     .getByText(localizePart(/with Premium/))
     .locator('..');
-  await expect(lockedPage).toBeInViewport({ ratio: 1 });
+  await expect(lockedPage).toBeInViewport(FULLY_VISIBLE);
   await captureScreen(page, 'photos-locked', 'Unlock photos');
   await pressControl(page, 'Close');
   await swipeToNextPhoto(page);
   await expect(getControl(page, 'View photos')).toHaveText(/2\D+2/);
   await swipeToNextPhoto(page);
-  await expect(lockedPage).toBeInViewport({ ratio: 1 });
+  await expect(lockedPage).toBeInViewport(FULLY_VISIBLE);
   await captureScreen(page, 'detail-locked-photos', 'Unlock photos');
   await page.getByText(localizePart(/more reviews? with/)).scrollIntoViewIfNeeded();
   await captureScreen(page, 'detail-locked-reviews', /more reviews? with/);

@@ -33,3 +33,6 @@ export const test = baseTest.extend({
 });
 
 export { expect };
+
+/** For `toBeInViewport`. Chromium computes the ratio in single precision, so 1 can be 0.9999999. */
+export const FULLY_VISIBLE = { ratio: 0.9999 };

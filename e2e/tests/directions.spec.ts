@@ -1,12 +1,12 @@
 import { getControl, pressControl } from '../flows/controls';
 import { openDirections, stubRouteSteps } from '../flows/directions';
-import { expect, test } from '../support/test';
+import { expect, FULLY_VISIBLE, test } from '../support/test';
 
 test('a free user gets the time and the route line, and the steps are locked', async ({ page }) => {
   const { name } = await openDirections(page);
 
   await expect(page.getByText(/^\d+ min$/)).toBeVisible();
-  await expect(page.getByTestId('map-route')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId('map-route')).toBeInViewport(FULLY_VISIBLE);
   await expect(page.getByText(`steps to ${name}`)).toBeVisible();
 });
 

@@ -1,6 +1,6 @@
 import { getControl, pressControl } from '../flows/controls';
 import { openExplore, readAllCards, waitForSearch } from '../flows/explore';
-import { expect, test } from '../support/test';
+import { expect, FULLY_VISIBLE, test } from '../support/test';
 
 test('every active chip stays in sight on a narrow phone', async ({ page }) => {
   const labels = ['Gluten-free', 'Alcohol-free', 'Open now', 'Verified', 'Dedicated'];
@@ -10,7 +10,7 @@ test('every active chip stays in sight on a narrow phone', async ({ page }) => {
   await getControl(page, 'Dairy-free', 'checkbox').scrollIntoViewIfNeeded();
 
   for (const label of ['Vegan', ...labels]) {
-    await expect(getControl(page, label, 'checkbox')).toBeInViewport({ ratio: 1 });
+    await expect(getControl(page, label, 'checkbox')).toBeInViewport(FULLY_VISIBLE);
   }
 });
 
